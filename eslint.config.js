@@ -1,0 +1,47 @@
+const reactNative = require('@react-native/eslint-config/flat');
+
+const forbid = (...group) => ({
+  'no-restricted-imports': [
+    'error',
+    {
+      patterns: [
+        {group, message: 'The app and the server share contract only.'},
+      ],
+    },
+  ],
+});
+
+module.exports = [
+  {
+    ignores: [
+      'dist',
+      'data',
+      'demo-data',
+      'test-results',
+      'mobile/android',
+      'mobile/ios',
+    ],
+  },
+  // The project has no Flow, and that plugin does not run on ESLint 9.
+  ...reactNative.filter(config => !config.plugins?.['ft-flow']),
+  {
+    rules: {
+      curly: 'error',
+      'react/react-in-jsx-scope': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {'@typescript-eslint/no-explicit-any': 'error'},
+  },
+  {
+    files: ['mobile/app/**'],
+    rules: {'no-console': 'error', ...forbid('**/server/src/**')},
+  },
+  {files: ['server/**', 'contract/**'], rules: forbid('**/mobile/**')},
+  {
+    // Jest runs the app's tests only; the others belong to Vitest and Playwright.
+    ignores: ['mobile/**'],
+    rules: {'jest/valid-expect': 'off', 'react-hooks/rules-of-hooks': 'off'},
+  },
+];
