@@ -108,8 +108,7 @@ const REASON_LABELS = {
 
 /** Why two reports look alike. It has no room for text, so it can leak none. */
 export type MatchReason =
-  | {code: keyof typeof REASON_LABELS}
-  | {code: 'date'; daysAfter: number};
+  {code: keyof typeof REASON_LABELS} | {code: 'date'; daysAfter: number};
 
 function wordReason(reason: MatchReason): Localised {
   if (reason.code !== 'date') {
