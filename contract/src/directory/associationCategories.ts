@@ -1,0 +1,36 @@
+import type {CategoryRow} from './categoryGroups';
+
+/** What clubs do; their groups are the themes of the activity finder. */
+// prettier-ignore
+export const ASSOCIATION_CATEGORIES = {
+  sport: ['sport', 'run', 'Sport', 'Sport'],
+  football: ['sport', 'soccer', 'Football', 'Football'],
+  'team-sport': ['sport', 'basketball', 'Sport collectif', 'Team sport'],
+  'racket-sport': ['sport', 'tennis', 'Sport de raquette', 'Racket sport'],
+  'martial-arts': ['sport', 'karate', 'Arts martiaux', 'Martial arts'],
+  fitness: ['sport', 'yoga', 'Gym, bien-être', 'Fitness, wellbeing'],
+  hiking: ['sport', 'hiking', 'Randonnée', 'Hiking'],
+  boules: ['sport', 'bowling', 'Pétanque, boules', 'Pétanque, bowls'],
+  culture: ['culture', 'drama-masks', 'Culture', 'Culture'],
+  music: ['culture', 'music', 'Musique, chant', 'Music, singing'],
+  dance: ['culture', 'dance-ballroom', 'Danse', 'Dance'],
+  theatre: ['culture', 'drama-masks', 'Théâtre', 'Theatre'],
+  arts: ['culture', 'palette-outline', 'Arts, loisirs créatifs', 'Arts and crafts'],
+  heritage: ['culture', 'castle', 'Patrimoine, histoire', 'Heritage, history'],
+  festivities: ['pastimes', 'party-popper', 'Fêtes, animations', 'Festivities'],
+  games: ['pastimes', 'cards-playing-outline', 'Jeux, loisirs', 'Games, hobbies'],
+  seniors: ['pastimes', 'account-supervisor-outline', 'Aînés', 'Seniors'],
+  parents: ['youth', 'school-outline', 'Parents d’élèves, école', 'Parents, school'],
+  youth: ['youth', 'human-male-child', 'Enfance, jeunesse', 'Children, youth'],
+  solidarity: ['solidarity', 'hand-heart-outline', 'Entraide, solidarité', 'Mutual aid, charity'],
+  'health-club': ['solidarity', 'heart-pulse', 'Santé, handicap', 'Health, disability'],
+  firefighters: ['solidarity', 'fire-truck', 'Sapeurs-pompiers', 'Firefighters'],
+  environment: ['nature', 'leaf', 'Nature, environnement', 'Nature, environment'],
+  'hunting-fishing': ['nature', 'fish', 'Chasse, pêche', 'Hunting, fishing'],
+  animals: ['nature', 'paw', 'Animaux', 'Animals'],
+  veterans: ['civic', 'medal-outline', 'Anciens combattants', 'Veterans'],
+  'local-life': ['civic', 'home-group', 'Vie locale', 'Local life'],
+  economy: ['civic', 'briefcase-outline', 'Économie, emploi', 'Business, employment'],
+  faith: ['civic', 'church-outline', 'Culte, spiritualité', 'Faith'],
+  'other-association': ['other', 'account-group-outline', 'Autre association', 'Other association'],
+} as const satisfies Record<string, CategoryRow>;

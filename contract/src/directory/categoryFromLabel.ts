@@ -1,0 +1,86 @@
+import {termsOf} from '../search/terms';
+import {
+  CATEGORIES,
+  OTHER_CATEGORY,
+  categoriesOf,
+  type CategoryId,
+} from './categories';
+import type {EntryKind} from './entry';
+import {VOCABULARY} from './vocabulary/vocabulary';
+
+const LONGEST_NAME_WORDS = 5;
+
+const keyOf = (text: string) => termsOf(text).join(' ');
+
+function ownLabels(id: CategoryId): string[] {
+  const {fr, en} = CATEGORIES[id].label;
+  return [id, fr, en];
+}
+
+/** Every name of a kind's categories. A label wins over another's synonym. */
+function namesOf(kind: EntryKind): Map<string, CategoryId> {
+  const names = new Map<string, CategoryId>();
+  const sources = [
+    ownLabels,
+    (id: CategoryId) => ownLabels(id).flatMap(label => label.split(',')),
+    (id: CategoryId) => VOCABULARY[id].names.split(','),
+  ];
+  for (const source of sources) {
+    for (const {id} of categoriesOf(kind)) {
+      for (const key of source(id).map(keyOf)) {
+        names.set(key, names.get(key) ?? id);
+      }
+    }
+  }
+  return names;
+}
+
+const namesByKind: Partial<Record<EntryKind, Map<string, CategoryId>>> = {};
+
+/**
+ * The category that an id or a typed label means, or null. In a longer text
+ * the first trade named decides ("Boucherie traiteur" is a butcher), and a
+ * vague word ("Magasin de vélos") only when nothing else does.
+ */
+export function categoryFromLabel(
+  text: string,
+  kind: EntryKind,
+): CategoryId | null {
+  const names = (namesByKind[kind] ??= namesOf(kind));
+  const terms = termsOf(text);
+  const named = terms.flatMap((_, start) => {
+    for (let length = LONGEST_NAME_WORDS; length > 0; length--) {
+      const id = names.get(terms.slice(start, start + length).join(' '));
+      if (id) {
+        return [id];
+      }
+    }
+    return [];
+  });
+  return (
+    names.get(terms.join(' ')) ??
+    named.find(id => id !== OTHER_CATEGORY[kind]) ??
+    named[0] ??
+    null
+  );
+}
+
+const SAYS_NOTHING = new Set(['', 'autre', 'diver', 'other']);
+
+/**
+ * The typed label as an entry's `trade` when it says something other than the
+ * category's own label ("Bar tabac"), or else null. Capitals are toned down.
+ */
+export function tradeFromLabel(
+  text: string,
+  category: CategoryId,
+): string | null {
+  const key = keyOf(text);
+  if (SAYS_NOTHING.has(key) || ownLabels(category).map(keyOf).includes(key)) {
+    return null;
+  }
+  const typed = text.trim().replace(/\s+/g, ' ');
+  const isShouted = typed.length > 5 && typed === typed.toUpperCase();
+  const calm = isShouted ? typed.toLowerCase() : typed;
+  return calm.charAt(0).toUpperCase() + calm.slice(1);
+}

@@ -1,0 +1,86 @@
+export const CARE_WORDS = {
+  doctor: {
+    names:
+      'médecin généraliste, généraliste, docteur, cabinet médical, maison médicale, maison de santé, médecine générale, gp, physician',
+    needs:
+      'dr toubib consultation malade fièvre grippe ordonnance certificat vaccin soigner traitant sick ill fever',
+  },
+  pharmacy: {
+    names:
+      'pharmacien, pharmacienne, parapharmacie, officine, chemist, drugstore',
+    needs:
+      'médicament ordonnance doliprane paracétamol aspirine sirop pansement vaccin rhume toux garde medicine medication prescription',
+  },
+  dentist: {
+    names: 'chirurgien dentiste, cabinet dentaire, orthodontiste, dental',
+    needs: 'dent carie détartrage gencive rage mal tooth teeth toothache',
+  },
+  nurse: {
+    names: 'infirmier, infirmière, cabinet infirmier, ssiad, nursing',
+    needs: 'piqûre pansement prise sang injection vaccin perfusion',
+  },
+  physio: {
+    names:
+      'kinésithérapeute, kinésithérapie, masseur kinésithérapeute, ostéopathie, ostéo, chiropracteur, physio',
+    needs: 'dos mal rééducation entorse lumbago torticolis massage backache',
+  },
+  therapist: {
+    names:
+      'podologue, pédicure, orthophoniste, psychologue, psychiatre, psychothérapeute, sage femme, diététicien, diététicienne, ophtalmologue, dermatologue, cardiologue, gynécologue, pédiatre, ergothérapeute, orthoptiste, midwife, psychologist, podiatrist',
+    needs: 'santé health',
+  },
+  hospital: {
+    names: 'centre hospitalier, centre de santé, radiologie',
+    needs: 'urgences maternité radio scanner irm chirurgie emergency',
+  },
+  laboratory: {
+    names: 'laboratoire, labo, analyses médicales',
+    needs: 'prise sang dépistage prélèvement blood',
+  },
+  optician: {
+    names: 'opticienne, optique, lunetier',
+    needs: 'lunettes lentilles vue yeux monture glasses lenses eyes',
+  },
+  hearing: {
+    names: 'audition, audioprothèse',
+    needs: 'auditif appareil oreille surdité sourd deaf',
+  },
+  ambulance: {
+    names: 'ambulancier, transport sanitaire, vsl',
+    needs: '',
+  },
+  'home-care': {
+    names:
+      'services à la personne, auxiliaire de vie, portage de repas, admr, matériel médical',
+    needs: 'ménage senior âgée dépendance autonomie carer elderly',
+  },
+  'care-home': {
+    names: 'ehpad, résidence seniors, résidence autonomie, marpa, nursing home',
+    needs: 'âgée senior dépendance elderly retirement',
+  },
+  vet: {
+    names:
+      'véto, clinique vétérinaire, cabinet vétérinaire, veterinary, veterinarian',
+    needs: 'animal chien chat chiot chaton cheval puce dog cat pet',
+  },
+  hairdresser: {
+    names:
+      'coiffeur, coiffeuse, salon de coiffure, barbier, barber, hair salon',
+    needs: 'cheveux coupe couper brushing coloration mèches barbe hair haircut',
+  },
+  beauty: {
+    names:
+      'beauté, esthétique, esthéticienne, onglerie, prothésiste ongulaire, parfumerie, cosmétiques, beautician',
+    needs:
+      'épilation manucure ongle maquillage visage parfum massage nails waxing perfume',
+  },
+  wellbeing: {
+    names:
+      'spa, massage, sophrologue, naturopathe, réflexologue, hypnothérapeute, magnétiseur, herboristerie',
+    needs: 'détente relaxation stress sauna hammam',
+  },
+  tattoo: {
+    names: 'tatoueur, tatoueuse, piercing',
+    needs: '',
+  },
+};

@@ -1,0 +1,82 @@
+export const FOOD_WORDS = {
+  bakery: {
+    names: 'boulanger, boulangère, boulangerie pâtisserie, fournil, baker',
+    needs:
+      'pain baguette croissant viennoiserie brioche chocolatine gâteau tarte galette sandwich levain fougasse bread loaf cake pastry',
+  },
+  pastry: {
+    names:
+      'pâtissier, chocolatier, confiserie, confiseur, glacier, biscuiterie, patisserie, confectionery, chocolate',
+    needs:
+      'gâteau tarte dessert chocolat bonbon macaron dragée glace biscuit bûche sweets candy pastry',
+  },
+  butcher: {
+    names:
+      'boucher, charcutier, boucherie charcuterie, volailler, rôtisserie, triperie',
+    needs:
+      'viande bœuf veau porc agneau poulet volaille steak rôti saucisse saucisson jambon pâté rillettes merguez barbecue meat beef pork chicken sausage ham',
+  },
+  fishmonger: {
+    names: 'poissonnier, ostréiculteur, mareyeur, écailler, seafood',
+    needs:
+      'poisson huître moule crevette coquillage crustacé saumon truite fruits mer fish oyster',
+  },
+  greengrocer: {
+    names: 'fruits et légumes',
+    needs:
+      'fruit légume pomme tomate salade carotte fraise patate vegetable apple',
+  },
+  cheese: {
+    names: 'fromager, crémerie, crémier, laiterie, dairy',
+    needs: 'fromage lait beurre yaourt crème chèvre raclette milk butter',
+  },
+  grocery: {
+    names:
+      'épicier, épicerie fine, supérette, alimentation, alimentation générale, multiservices, magasin bio, vrac, grocer, convenience, deli',
+    needs:
+      'courses provisions nourriture lait œuf beurre farine pâtes conserve boisson fruit légume groceries food milk egg',
+  },
+  supermarket: {
+    names: 'hypermarché, grande surface, grande distribution, surgelés',
+    needs:
+      'courses provisions alimentation épicerie nourriture lait œuf beurre farine boisson lessive couches fruit légume drive groceries food milk egg',
+  },
+  wine: {
+    names:
+      'caviste, cave, vigneron, viticulteur, domaine viticole, microbrasserie, brasseur, brasserie artisanale, distillerie, cidrerie, torréfacteur, winery, brewery',
+    needs:
+      'vin bière champagne alcool cidre whisky bouteille dégustation spiritueux beer',
+  },
+  farm: {
+    names:
+      'agriculteur, agricultrice, maraîcher, maraîchage, éleveur, élevage, apiculteur, arboriculteur, exploitation agricole, vente directe, circuit court, amap, cueillette, farm, farmer',
+    needs:
+      'légume fruit œuf miel lait fromage volaille panier bio terroir local honey egg vegetable',
+  },
+  market: {
+    names: 'halles, marché de producteurs',
+    needs: 'étal forain légume fruit stall',
+  },
+  caterer: {
+    names: 'catering, chef à domicile',
+    needs: 'buffet réception mariage banquet repas plat cocktail wedding',
+  },
+  restaurant: {
+    names:
+      'restaurateur, restauration, resto, auberge, brasserie, bistrot, crêperie, grill, guinguette, bar restaurant',
+    needs:
+      'manger déjeuner dîner repas menu faim midi crêpe terrasse eat lunch dinner meal food hungry',
+  },
+  takeaway: {
+    names:
+      'pizzeria, restauration rapide, snack, kebab, food truck, friterie, sandwicherie, fast food',
+    needs:
+      'manger déjeuner dîner repas faim pizza burger frite sandwich tacos restaurant resto eat lunch dinner hungry chips',
+  },
+  cafe: {
+    names:
+      'bar tabac, café tabac, pub, salon de thé, buvette, débit de boissons, pmu, tea room, coffee shop',
+    needs:
+      'boire verre bière apéro apéritif thé terrasse bistrot soif drink beer coffee',
+  },
+};

@@ -1,0 +1,109 @@
+export const SERVICES_WORDS = {
+  bank: {
+    names: 'agence bancaire, distributeur de billets',
+    needs:
+      'argent retrait retirer dab liquide espèces crédit prêt chèque compte cash atm money',
+  },
+  insurance: {
+    names: 'assureur, mutuelle, courtier',
+    needs: 'assurer sinistre constat',
+  },
+  'estate-agent': {
+    names: 'immobilier, agent immobilier, diagnostiqueur, real estate',
+    needs:
+      'maison appartement logement terrain louer location vendre house flat rent',
+  },
+  legal: {
+    names:
+      'office notarial, huissier, commissaire de justice, expert comptable, comptabilité, notary, lawyer, solicitor, accountant',
+    needs: 'succession testament héritage divorce juridique droit',
+  },
+  architect: {
+    names: 'maître d’œuvre, bureau d’études',
+    needs: 'plan bornage construire',
+  },
+  computer: {
+    names: 'informaticien, dépannage informatique, agence web',
+    needs:
+      'ordinateur ordi pc portable smartphone téléphone tablette imprimante internet wifi écran laptop',
+  },
+  laundry: {
+    names: 'blanchisserie, teinturerie, repassage, launderette, laundromat',
+    needs: 'linge lessive laver couette washing',
+  },
+  sewing: {
+    names:
+      'couturier, couturière, retouches, mercerie, cordonnier, tissus, tailor, cobbler',
+    needs: 'ourlet laine fil bouton semelle talon',
+  },
+  photographer: {
+    names: 'photographie, photo, imprimeur, reprographie, graphiste',
+    needs: 'identité portrait photocopie impression imprimer flyer',
+  },
+  funeral: {
+    names: 'marbrerie, marbrier, funérarium, undertaker',
+    needs: 'obsèques enterrement décès deuil cercueil crémation funéraire',
+  },
+  childcare: {
+    names:
+      'crèche, micro crèche, assistante maternelle, nounou, garderie, halte garderie, centre de loisirs, périscolaire, nursery, childminder',
+    needs: 'bébé garder babysitter nourrice baby',
+  },
+  lodging: {
+    names:
+      'hôtel, gîte, chambre d’hôtes, camping, hôtel restaurant, location de vacances, bed and breakfast, campsite, guest house',
+    needs: 'dormir nuit loger séjour vacances sleep room stay',
+  },
+  cinema: {
+    names: 'ciné, théâtre, salle de spectacle, theatre',
+    needs: 'film séance concert sortie movie',
+  },
+  museum: {
+    names: 'château, monument, église, abbaye, site touristique',
+    needs: 'visiter exposition patrimoine sortie',
+  },
+  'sports-venue': {
+    names:
+      'salle de sport, piscine, gymnase, stade, centre équestre, golf, base de loisirs, bowling, coach sportif, gym, swimming pool',
+    needs: 'fitness musculation',
+  },
+  'town-hall': {
+    names: 'hôtel de ville, secrétariat de mairie, city hall',
+    needs:
+      'maire état civil acte naissance mariage urbanisme identité passeport élection électorale recensement cimetière papiers mayor passport',
+  },
+  'post-office': {
+    names:
+      'la poste, bureau de poste, agence postale, relais poste, point relais, relais colis',
+    needs:
+      'courrier lettre colis timbre recommandé envoyer poster parcel letter stamp mail',
+  },
+  school: {
+    names:
+      'école primaire, école maternelle, école élémentaire, groupe scolaire, collège, lycée, enseignement, formation',
+    needs: 'cantine classe rentrée scolarité élève',
+  },
+  library: {
+    names: 'médiathèque, ludothèque',
+    needs: 'livre lire lecture emprunter bd dvd book',
+  },
+  recycling: {
+    names: 'déchetterie, centre de tri',
+    needs:
+      'déchet poubelle ordures encombrants gravats jeter recyclage compost rubbish waste tip dump',
+  },
+  police: {
+    names:
+      'police, police municipale, commissariat, pompiers, centre de secours, fire station',
+    needs: 'gendarme plainte vol cambriolage procuration',
+  },
+  'tourist-office': {
+    names: 'syndicat d’initiative, tourisme',
+    needs: 'visiter balade randonnée touriste',
+  },
+  'public-service': {
+    names:
+      'france services, administration, ccas, communauté de communes, trésor public, salle des fêtes, salle polyvalente, assistante sociale, mission locale',
+    needs: 'démarches papiers impôts caf cpam sécu emploi',
+  },
+};

@@ -1,0 +1,82 @@
+export const TRADES_WORDS = {
+  plumber: {
+    names:
+      'plomberie, chauffage, sanitaire, climatisation, ramoneur, ramonage, plumbing',
+    needs:
+      'fuite fuit eau robinet évier lavabo douche wc toilettes canalisation tuyau déboucher chaudière chauffe radiateur cumulus clim cheminée poêle bain leak leaking tap boiler drain',
+  },
+  electrician: {
+    names:
+      'électricité, électricité générale, domotique, photovoltaïque, electrical',
+    needs:
+      'courant panne prise disjoncteur électrique éclairage lumière compteur alarme solaire wiring power',
+  },
+  builder: {
+    names:
+      'maçon, btp, construction, rénovation, terrassement, terrassier, travaux publics, carreleur, plaquiste, plâtrier, tailleur de pierre, multiservice bâtiment, mason',
+    needs:
+      'travaux mur béton dalle carrelage placo isolation façade fissure assainissement chantier',
+  },
+  carpenter: {
+    names:
+      'menuisier, ébéniste, ébénisterie, vitrier, vitrerie, scierie, joiner',
+    needs:
+      'bois fenêtre porte volet escalier parquet placard vitre véranda window door wood',
+  },
+  roofer: {
+    names: 'couverture, charpente, toiture, zingueur, zinguerie, roofing',
+    needs: 'toit tuile ardoise gouttière infiltration démoussage roof gutter',
+  },
+  painter: {
+    names: 'peintre, peinture, ravalement',
+    needs: 'peindre repeindre papier tapisserie enduit façade wallpaper',
+  },
+  locksmith: {
+    names: 'serrurerie, métallerie, ferronnier, ferronnerie, soudeur, forgeron',
+    needs: 'clé clef serrure verrou porte claquée portail soudure key lock',
+  },
+  gardener: {
+    names:
+      'espaces verts, élagueur, élagage, jardinage, pisciniste, landscaper',
+    needs:
+      'jardin haie pelouse gazon tonte tondre tailler arbre abattage débroussaillage clôture garden lawn hedge',
+  },
+  'heating-fuel': {
+    names: 'combustibles',
+    needs: 'granulés pellets stère mazout bûche',
+  },
+  cleaning: {
+    names: 'propreté, conciergerie, désinsectisation, dératisation',
+    needs: 'ménage nettoyer vitres nuisibles guêpe frelon cleaner',
+  },
+  garage: {
+    names:
+      'garagiste, garage automobile, mécanicien, mécanique, carrosserie, carrossier, concessionnaire, automobile, car repair, mechanic',
+    needs:
+      'voiture auto moto véhicule panne pneu crevé crevaison vidange frein batterie révision embrayage brise dépanneuse car tyre tire breakdown',
+  },
+  fuel: {
+    names: 'station essence, carburants, borne de recharge, gas station',
+    needs: 'essence gazole gasoil diesel plein gpl gaz fuel',
+  },
+  'car-wash': {
+    names: 'station de lavage, lavage',
+    needs: 'laver nettoyer voiture',
+  },
+  'vehicle-inspection': {
+    names: 'mot test',
+    needs: 'voiture auto véhicule car',
+  },
+  'driving-school': {
+    names: 'autoécole, école de conduite',
+    needs: 'permis conduire code licence',
+  },
+  taxi: {
+    names: 'vtc, transporteur, autocar, déménageur, déménagement, gare',
+    needs: 'chauffeur navette trajet bus cab',
+  },
+  bicycle: {
+    names: 'cycles, vélociste, bike shop',
+    needs: 'vtt bicyclette trottinette crevaison bike',
+  },
+};
