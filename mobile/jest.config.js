@@ -1,0 +1,43 @@
+const path = require('node:path');
+
+const untranspiled = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@notifee',
+  '@sentry/react-native',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['<rootDir>/test/setup.js', '<rootDir>/../contract/test/seed.ts'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: path.join(__dirname, 'babel.config.js'),
+        caller: {name: 'metro', bundler: 'metro', platform: 'ios'},
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${untranspiled.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+  moduleNameMapper: {
+    // Its React Native build gets empty replies from a real server under Jest.
+    '^axios$': require.resolve('axios'),
+    '^@village/contract/(.*)$': '<rootDir>/../contract/src/$1',
+    '^phone-app-settings$': '<rootDir>/test/settings.json',
+  },
+  clearMocks: true,
+  testTimeout: 30_000,
+};
