@@ -1,0 +1,2 @@
+// Naming the parts lets the bundler leave out the rest of the SDK.
+export {captureException, captureMessage, init, setUser} from '@sentry/browser';
