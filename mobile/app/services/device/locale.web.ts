@@ -1,3 +1,3 @@
-export function deviceLocale(): string {
-  return navigator.language;
-}
+import type * as Phone from './locale';
+
+export const deviceLocale: typeof Phone.deviceLocale = () => navigator.language;
