@@ -24,10 +24,11 @@ function namesOf(kind: EntryKind): Map<string, CategoryId> {
     ownLabels,
     (id: CategoryId) => ownLabels(id).flatMap(label => label.split(',')),
     (id: CategoryId) => VOCABULARY[id].names.split(','),
+    (id: CategoryId) => VOCABULARY[id].sorts?.split(',') ?? [],
   ];
   for (const source of sources) {
     for (const {id} of categoriesOf(kind)) {
-      for (const key of source(id).map(keyOf)) {
+      for (const key of source(id).map(keyOf).filter(Boolean)) {
         names.set(key, names.get(key) ?? id);
       }
     }

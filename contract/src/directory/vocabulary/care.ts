@@ -3,7 +3,7 @@ export const CARE_WORDS = {
     names:
       'médecin généraliste, généraliste, docteur, cabinet médical, maison médicale, maison de santé, médecine générale, gp, physician',
     needs:
-      'dr toubib consultation malade fièvre grippe ordonnance certificat vaccin soigner traitant sick ill fever',
+      'dr toubib consultation malade fièvre grippe ordonnance certificat vaccin soigner traitant sick ill fever tête ventre gorge mal',
   },
   pharmacy: {
     names:
@@ -12,8 +12,9 @@ export const CARE_WORDS = {
       'médicament ordonnance doliprane paracétamol aspirine sirop pansement vaccin rhume toux garde medicine medication prescription',
   },
   dentist: {
-    names: 'chirurgien dentiste, cabinet dentaire, orthodontiste, dental',
+    names: 'chirurgien dentiste, cabinet dentaire, dental',
     needs: 'dent carie détartrage gencive rage mal tooth teeth toothache',
+    sorts: 'orthodontiste',
   },
   nurse: {
     names: 'infirmier, infirmière, cabinet infirmier, ssiad, nursing',
@@ -21,17 +22,20 @@ export const CARE_WORDS = {
   },
   physio: {
     names:
-      'kinésithérapeute, kinésithérapie, masseur kinésithérapeute, ostéopathie, ostéo, chiropracteur, physio',
+      'kinésithérapeute, kinésithérapie, masseur kinésithérapeute, ostéopathie, ostéo, physio',
     needs: 'dos mal rééducation entorse lumbago torticolis massage backache',
+    sorts: 'chiropracteur',
   },
   therapist: {
-    names:
-      'podologue, pédicure, orthophoniste, psychologue, psychiatre, psychothérapeute, sage femme, diététicien, diététicienne, ophtalmologue, dermatologue, cardiologue, gynécologue, pédiatre, ergothérapeute, orthoptiste, midwife, psychologist, podiatrist',
+    names: '',
     needs: 'santé health',
+    sorts:
+      'podologue, pédicure, orthophoniste, psychologue, psychiatre, psychothérapeute, sage femme, diététicien, diététicienne, ophtalmologue, dermatologue, cardiologue, gynécologue, pédiatre, ergothérapeute, orthoptiste, midwife, psychologist, podiatrist',
   },
   hospital: {
-    names: 'centre hospitalier, centre de santé, radiologie',
+    names: 'centre hospitalier, centre de santé',
     needs: 'urgences maternité radio scanner irm chirurgie emergency',
+    sorts: 'radiologie',
   },
   laboratory: {
     names: 'laboratoire, labo, analyses médicales',
@@ -50,9 +54,9 @@ export const CARE_WORDS = {
     needs: '',
   },
   'home-care': {
-    names:
-      'services à la personne, auxiliaire de vie, portage de repas, admr, matériel médical',
+    names: 'services à la personne, auxiliaire de vie, portage de repas, admr',
     needs: 'ménage senior âgée dépendance autonomie carer elderly',
+    sorts: 'matériel médical',
   },
   'care-home': {
     names: 'ehpad, résidence seniors, résidence autonomie, marpa, nursing home',
@@ -61,7 +65,8 @@ export const CARE_WORDS = {
   vet: {
     names:
       'véto, clinique vétérinaire, cabinet vétérinaire, veterinary, veterinarian',
-    needs: 'animal chien chat chiot chaton cheval puce dog cat pet',
+    needs:
+      'animal chien chat chiot chaton cheval puce dog cat pet soigner vaccin',
   },
   hairdresser: {
     names:
@@ -75,9 +80,10 @@ export const CARE_WORDS = {
       'épilation manucure ongle maquillage visage parfum massage nails waxing perfume',
   },
   wellbeing: {
-    names:
-      'spa, massage, sophrologue, naturopathe, réflexologue, hypnothérapeute, magnétiseur, herboristerie',
+    names: 'spa, massage',
     needs: 'détente relaxation stress sauna hammam',
+    sorts:
+      'sophrologue, naturopathe, réflexologue, hypnothérapeute, magnétiseur, herboristerie',
   },
   tattoo: {
     names: 'tatoueur, tatoueuse, piercing',

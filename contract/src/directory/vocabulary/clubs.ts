@@ -1,30 +1,34 @@
 export const CLUBS_WORDS = {
   sport: {
     names:
-      'club sportif, association sportive, sportif, sportive, omnisports, multisports, athlétisme, natation, cyclisme, cyclotourisme, équitation, escalade, tir à l’arc, ski, canoë, kayak, spéléologie',
+      'club sportif, association sportive, sportif, sportive, omnisports, multisports',
     needs: 'bouger exercise',
+    sorts:
+      'athlétisme, natation, cyclisme, cyclotourisme, équitation, escalade, tir à l’arc, ski, canoë, kayak, spéléologie',
   },
   football: {
     names: 'foot, futsal, football club, soccer',
     needs: 'ballon sportif',
   },
   'team-sport': {
-    names: 'basket, basketball, handball, hand, rugby, volley, volleyball',
+    names: '',
     needs: 'ballon sportif',
+    sorts: 'basket, basketball, handball, hand, rugby, volley, volleyball',
   },
   'racket-sport': {
-    names: 'tennis, badminton, tennis de table, ping pong, padel, squash',
+    names: '',
     needs: 'sportif',
+    sorts: 'tennis, badminton, tennis de table, ping pong, padel, squash',
   },
   'martial-arts': {
-    names:
-      'judo, karaté, aïkido, taekwondo, boxe, escrime, jujitsu, sports de combat',
+    names: 'sports de combat',
     needs: 'dojo sportif',
+    sorts: 'judo, karaté, aïkido, taekwondo, boxe, escrime, jujitsu',
   },
   fitness: {
-    names:
-      'gymnastique, yoga, pilates, zumba, musculation, qi gong, tai chi, sophrologie, relaxation',
+    names: 'gymnastique, relaxation',
     needs: 'forme sportif',
+    sorts: 'yoga, pilates, zumba, musculation, qi gong, tai chi, sophrologie',
   },
   hiking: {
     names: 'rando, marche, marche nordique, randonneurs, walking',
@@ -35,41 +39,47 @@ export const CLUBS_WORDS = {
     needs: 'sportif',
   },
   culture: {
-    names:
-      'culturel, culturelle, cinéma, lecture, bibliothèque, littérature, festival, langues, radio',
+    names: 'culturel, culturelle',
     needs: 'spectacle sortie',
+    sorts:
+      'cinéma, lecture, bibliothèque, littérature, festival, langues, radio',
   },
   music: {
-    names:
-      'chorale, chœur, fanfare, harmonie, orchestre, école de musique, choir',
+    names: 'chorale, chœur, choir',
     needs: 'chanter instrument solfège concert musicien sing',
+    sorts: 'fanfare, harmonie, orchestre, école de musique',
   },
   dance: {
-    names: 'folklore, country, dancing',
+    names: 'dancing',
     needs: 'danser bal',
+    sorts: 'folklore, country',
   },
   theatre: {
-    names: 'troupe, cirque, spectacle vivant, improvisation, drama',
+    names: 'troupe, spectacle vivant, drama',
     needs: 'spectacle scène comédien acting',
+    sorts: 'cirque, improvisation',
   },
   arts: {
-    names:
-      'arts plastiques, peinture, dessin, photo, photographie, poterie, couture, tricot, patchwork, sculpture, artisanat',
+    names: 'arts plastiques, peinture, dessin, artisanat',
     needs: 'créer atelier',
+    sorts:
+      'photo, photographie, poterie, couture, tricot, patchwork, sculpture',
   },
   heritage: {
-    names: 'généalogie, archéologie, musée, traditions',
+    names: 'traditions',
     needs: 'monument historique',
+    sorts: 'généalogie, archéologie, musée',
   },
   festivities: {
-    names:
-      'comité des fêtes, comité d’animation, foyer rural, jumelage, carnaval',
+    names: 'comité des fêtes, comité d’animation, foyer rural',
     needs: 'loto bal kermesse brocante grenier party',
+    sorts: 'jumelage, carnaval',
   },
   games: {
-    names:
-      'club de loisirs, échecs, belote, tarot, bridge, scrabble, jeux de société, modélisme, ludothèque, collectionneurs, chess',
+    names: 'club de loisirs, jeux de société',
     needs: 'jouer cartes',
+    sorts:
+      'échecs, belote, tarot, bridge, scrabble, modélisme, ludothèque, collectionneurs, chess',
   },
   seniors: {
     names:
@@ -78,22 +88,27 @@ export const CLUBS_WORDS = {
   },
   parents: {
     names:
-      'ape, apel, fcpe, ogec, sou des écoles, amicale laïque, éducation, formation, scolaire',
+      'ape, apel, fcpe, ogec, sou des écoles, amicale laïque, éducation, scolaire',
     needs: 'cantine kermesse devoirs',
+    sorts: 'formation',
   },
   youth: {
     names:
-      'jeunes, famille, familles rurales, mjc, scouts, centre de loisirs, crèche, petite enfance, périscolaire',
+      'jeunes, famille, familles rurales, centre de loisirs, petite enfance, périscolaire',
     needs: 'enfant ado garderie vacances kids child',
+    sorts: 'scouts, crèche, mjc',
   },
   solidarity: {
     names:
-      'social, action sociale, caritatif, caritative, humanitaire, aide alimentaire, banque alimentaire, épicerie solidaire, épicerie sociale, insertion, aide à domicile, secours',
+      'social, action sociale, caritatif, caritative, humanitaire, aide alimentaire, secours',
     needs: 'don donner précarité help donate',
+    sorts:
+      'banque alimentaire, épicerie solidaire, épicerie sociale, aide à domicile, insertion',
   },
   'health-club': {
-    names: 'don du sang, donneurs de sang, secourisme, médico social',
+    names: 'don du sang, donneurs de sang, médico social',
     needs: 'malade aidant blood',
+    sorts: 'secourisme',
   },
   firefighters: {
     names:
@@ -101,9 +116,9 @@ export const CLUBS_WORDS = {
     needs: '',
   },
   environment: {
-    names:
-      'écologie, jardin, jardins partagés, jardinage, agriculture, amap, apiculture',
+    names: 'écologie, jardin, jardins partagés, jardinage, agriculture',
     needs: 'biodiversité compost potager climat garden',
+    sorts: 'amap, apiculture',
   },
   'hunting-fishing': {
     names: 'chasseurs, pêcheurs, acca, aappma, société de chasse',
@@ -118,9 +133,9 @@ export const CLUBS_WORDS = {
     needs: 'commémoration',
   },
   'local-life': {
-    names:
-      'quartier, habitants, riverains, citoyenneté, amicale, défense des droits, politique, tourisme, logement',
+    names: 'quartier, habitants, riverains, citoyenneté, amicale',
     needs: 'voisins neighbours',
+    sorts: 'politique, tourisme, logement, défense des droits',
   },
   economy: {
     names:

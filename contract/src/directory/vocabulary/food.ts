@@ -6,15 +6,16 @@ export const FOOD_WORDS = {
   },
   pastry: {
     names:
-      'pâtissier, chocolatier, confiserie, confiseur, glacier, biscuiterie, patisserie, confectionery, chocolate',
+      'pâtissier, chocolatier, confiserie, confiseur, patisserie, confectionery, chocolate',
     needs:
       'gâteau tarte dessert chocolat bonbon macaron dragée glace biscuit bûche sweets candy pastry',
+    sorts: 'glacier, biscuiterie',
   },
   butcher: {
-    names:
-      'boucher, charcutier, boucherie charcuterie, volailler, rôtisserie, triperie',
+    names: 'boucher, charcutier, boucherie charcuterie, volailler',
     needs:
       'viande bœuf veau porc agneau poulet volaille steak rôti saucisse saucisson jambon pâté rillettes merguez barbecue meat beef pork chicken sausage ham',
+    sorts: 'rôtisserie, triperie',
   },
   fishmonger: {
     names: 'poissonnier, ostréiculteur, mareyeur, écailler, seafood',
@@ -32,26 +33,30 @@ export const FOOD_WORDS = {
   },
   grocery: {
     names:
-      'épicier, épicerie fine, supérette, alimentation, alimentation générale, multiservices, magasin bio, vrac, grocer, convenience, deli',
+      'épicier, épicerie fine, supérette, alimentation, alimentation générale, grocer, convenience, deli',
     needs:
       'courses provisions nourriture lait œuf beurre farine pâtes conserve boisson fruit légume groceries food milk egg',
+    sorts: 'magasin bio, vrac, multiservices',
   },
   supermarket: {
-    names: 'hypermarché, grande surface, grande distribution, surgelés',
+    names: 'hypermarché, grande surface, grande distribution',
     needs:
       'courses provisions alimentation épicerie nourriture lait œuf beurre farine boisson lessive couches fruit légume drive groceries food milk egg',
+    sorts: 'surgelés',
   },
   wine: {
-    names:
-      'caviste, cave, vigneron, viticulteur, domaine viticole, microbrasserie, brasseur, brasserie artisanale, distillerie, cidrerie, torréfacteur, winery, brewery',
+    names: 'caviste, cave, vigneron, viticulteur, domaine viticole, winery',
     needs:
       'vin bière champagne alcool cidre whisky bouteille dégustation spiritueux beer',
+    sorts:
+      'microbrasserie, brasseur, brasserie artisanale, distillerie, cidrerie, torréfacteur, brewery',
   },
   farm: {
     names:
-      'agriculteur, agricultrice, maraîcher, maraîchage, éleveur, élevage, apiculteur, arboriculteur, exploitation agricole, vente directe, circuit court, amap, cueillette, farm, farmer',
+      'agriculteur, agricultrice, maraîcher, maraîchage, éleveur, élevage, exploitation agricole, vente directe, circuit court, farm, farmer',
     needs:
       'légume fruit œuf miel lait fromage volaille panier bio terroir local honey egg vegetable',
+    sorts: 'apiculteur, arboriculteur, cueillette, amap',
   },
   market: {
     names: 'halles, marché de producteurs',
@@ -62,21 +67,23 @@ export const FOOD_WORDS = {
     needs: 'buffet réception mariage banquet repas plat cocktail wedding',
   },
   restaurant: {
-    names:
-      'restaurateur, restauration, resto, auberge, brasserie, bistrot, crêperie, grill, guinguette, bar restaurant',
+    names: 'restaurateur, restauration, resto, auberge, brasserie, bistrot',
     needs:
       'manger déjeuner dîner repas menu faim midi crêpe terrasse eat lunch dinner meal food hungry',
+    sorts: 'crêperie, grill, guinguette, bar restaurant',
   },
   takeaway: {
     names:
-      'pizzeria, restauration rapide, snack, kebab, food truck, friterie, sandwicherie, fast food',
+      'pizzeria, restauration rapide, snack, kebab, sandwicherie, fast food',
     needs:
       'manger déjeuner dîner repas faim pizza burger frite sandwich tacos restaurant resto eat lunch dinner hungry chips',
+    sorts: 'food truck, friterie',
   },
   cafe: {
     names:
-      'bar tabac, café tabac, pub, salon de thé, buvette, débit de boissons, pmu, tea room, coffee shop',
+      'pub, salon de thé, buvette, débit de boissons, tea room, coffee shop',
     needs:
       'boire verre bière apéro apéritif thé terrasse bistrot soif drink beer coffee',
+    sorts: 'bar tabac, café tabac, pmu',
   },
 };

@@ -1,22 +1,25 @@
 export const SERVICES_WORDS = {
   bank: {
-    names: 'agence bancaire, distributeur de billets',
+    names: 'distributeur de billets',
     needs:
       'argent retrait retirer dab liquide espèces crédit prêt chèque compte cash atm money',
+    sorts: 'agence bancaire',
   },
   insurance: {
     names: 'assureur, mutuelle, courtier',
     needs: 'assurer sinistre constat',
   },
   'estate-agent': {
-    names: 'immobilier, agent immobilier, diagnostiqueur, real estate',
+    names: 'immobilier, agent immobilier, real estate',
     needs:
       'maison appartement logement terrain louer location vendre house flat rent',
+    sorts: 'diagnostiqueur',
   },
   legal: {
     names:
-      'office notarial, huissier, commissaire de justice, expert comptable, comptabilité, notary, lawyer, solicitor, accountant',
+      'office notarial, expert comptable, comptabilité, notary, lawyer, solicitor, accountant',
     needs: 'succession testament héritage divorce juridique droit',
+    sorts: 'huissier, commissaire de justice',
   },
   architect: {
     names: 'maître d’œuvre, bureau d’études',
@@ -51,26 +54,30 @@ export const SERVICES_WORDS = {
   },
   lodging: {
     names:
-      'hôtel, gîte, chambre d’hôtes, camping, hôtel restaurant, location de vacances, bed and breakfast, campsite, guest house',
+      'hôtel, gîte, chambre d’hôtes, camping, location de vacances, bed and breakfast, campsite, guest house',
     needs: 'dormir nuit loger séjour vacances sleep room stay',
+    sorts: 'hôtel restaurant',
   },
   cinema: {
     names: 'ciné, théâtre, salle de spectacle, theatre',
     needs: 'film séance concert sortie movie',
   },
   museum: {
-    names: 'château, monument, église, abbaye, site touristique',
+    names: 'monument, site touristique',
     needs: 'visiter exposition patrimoine sortie',
+    sorts: 'château, église, abbaye',
   },
   'sports-venue': {
-    names:
-      'salle de sport, piscine, gymnase, stade, centre équestre, golf, base de loisirs, bowling, coach sportif, gym, swimming pool',
+    names: 'salle de sport, gym',
     needs: 'fitness musculation',
+    sorts:
+      'piscine, gymnase, stade, centre équestre, golf, base de loisirs, bowling, coach sportif, swimming pool',
   },
   'town-hall': {
-    names: 'hôtel de ville, secrétariat de mairie, city hall',
+    names: 'secrétariat de mairie, city hall',
     needs:
       'maire état civil acte naissance mariage urbanisme identité passeport élection électorale recensement cimetière papiers mayor passport',
+    sorts: 'hôtel de ville',
   },
   'post-office': {
     names:
@@ -80,12 +87,14 @@ export const SERVICES_WORDS = {
   },
   school: {
     names:
-      'école primaire, école maternelle, école élémentaire, groupe scolaire, collège, lycée, enseignement, formation',
+      'école primaire, école maternelle, école élémentaire, groupe scolaire, enseignement',
     needs: 'cantine classe rentrée scolarité élève',
+    sorts: 'collège, lycée, formation',
   },
   library: {
-    names: 'médiathèque, ludothèque',
+    names: 'médiathèque',
     needs: 'livre lire lecture emprunter bd dvd book',
+    sorts: 'ludothèque',
   },
   recycling: {
     names: 'déchetterie, centre de tri',
@@ -102,8 +111,9 @@ export const SERVICES_WORDS = {
     needs: 'visiter balade randonnée touriste',
   },
   'public-service': {
-    names:
-      'france services, administration, ccas, communauté de communes, trésor public, salle des fêtes, salle polyvalente, assistante sociale, mission locale',
+    names: 'france services, administration',
     needs: 'démarches papiers impôts caf cpam sécu emploi',
+    sorts:
+      'ccas, communauté de communes, trésor public, salle des fêtes, salle polyvalente, assistante sociale, mission locale',
   },
 };

@@ -14,10 +14,10 @@ export const SHOPS_WORDS = {
     needs: 'bouquet rose plante muguet gerbe chrysanthème flower',
   },
   clothes: {
-    names:
-      'prêt à porter, habillement, mode, lingerie, friperie, clothing, fashion',
+    names: 'prêt à porter, habillement, mode, clothing, fashion',
     needs:
       'habit robe pantalon pull chemise manteau jean fringues habiller dress',
+    sorts: 'lingerie, friperie',
   },
   shoes: {
     names: 'chausseur, maroquinier',
@@ -32,9 +32,9 @@ export const SHOPS_WORDS = {
     needs: 'jeu jouet bougie vaisselle present',
   },
   furniture: {
-    names:
-      'ameublement, déco, literie, cuisiniste, tapissier, décorateur, décoratrice, luminaires',
+    names: 'ameublement, déco, literie, décorateur, décoratrice, luminaires',
     needs: 'canapé lit matelas fauteuil rideau tapis lampe sofa bed',
+    sorts: 'cuisiniste, tapissier',
   },
   antiques: {
     names:
@@ -53,22 +53,26 @@ export const SHOPS_WORDS = {
       'jardin plante graine semis terreau engrais arbre tondeuse tronçonneuse plant seeds',
   },
   pets: {
-    names: 'toiletteur, toiletteuse, pension canine, éducateur canin, chenil',
+    names: 'toiletteur, toiletteuse',
     needs: 'animal chien chat croquettes litière dog cat',
+    sorts: 'pension canine, éducateur canin, chenil',
   },
   electronics: {
-    names: 'électronique, hifi, antenniste, electronics',
+    names: 'électronique, hifi, electronics',
     needs:
       'télé télévision tv frigo réfrigérateur four lave linge vaisselle machine aspirateur fridge',
+    sorts: 'antenniste',
   },
   'sports-shop': {
-    names: 'magasin de sport, armurerie, articles de pêche',
+    names: 'magasin de sport, articles de pêche',
     needs: 'pêche chasse randonnée ballon raquette',
+    sorts: 'armurerie',
   },
   crafts: {
     names:
-      'artisanat, artisan d’art, galerie d’art, potier, poterie, céramiste, artiste, sculpteur, encadreur, créateur, créatrice, gallery',
+      'artisanat, artisan d’art, galerie d’art, artiste, créateur, créatrice, gallery',
     needs: 'céramique tableau sculpture exposition pottery',
+    sorts: 'potier, poterie, céramiste, sculpteur, encadreur',
   },
   other: {
     names:

@@ -3,25 +3,26 @@ export const TRADES_WORDS = {
     names:
       'plomberie, chauffage, sanitaire, climatisation, ramoneur, ramonage, plumbing',
     needs:
-      'fuite fuit eau robinet évier lavabo douche wc toilettes canalisation tuyau déboucher chaudière chauffe radiateur cumulus clim cheminée poêle bain leak leaking tap boiler drain',
+      'fuite fuit eau robinet évier lavabo douche wc toilettes canalisation tuyau déboucher chaudière chauffe radiateur cumulus clim cheminée poêle bain leak leaking tap boiler drain bouché',
   },
   electrician: {
-    names:
-      'électricité, électricité générale, domotique, photovoltaïque, electrical',
+    names: 'électricité, électricité générale, domotique, electrical',
     needs:
       'courant panne prise disjoncteur électrique éclairage lumière compteur alarme solaire wiring power',
+    sorts: 'photovoltaïque',
   },
   builder: {
     names:
-      'maçon, btp, construction, rénovation, terrassement, terrassier, travaux publics, carreleur, plaquiste, plâtrier, tailleur de pierre, multiservice bâtiment, mason',
+      'maçon, btp, construction, rénovation, terrassement, terrassier, travaux publics, carreleur, plaquiste, plâtrier, mason',
     needs:
       'travaux mur béton dalle carrelage placo isolation façade fissure assainissement chantier',
+    sorts: 'tailleur de pierre, multiservice bâtiment',
   },
   carpenter: {
-    names:
-      'menuisier, ébéniste, ébénisterie, vitrier, vitrerie, scierie, joiner',
+    names: 'menuisier, ébéniste, ébénisterie, vitrier, vitrerie, joiner',
     needs:
       'bois fenêtre porte volet escalier parquet placard vitre véranda window door wood',
+    sorts: 'scierie',
   },
   roofer: {
     names: 'couverture, charpente, toiture, zingueur, zinguerie, roofing',
@@ -36,24 +37,25 @@ export const TRADES_WORDS = {
     needs: 'clé clef serrure verrou porte claquée portail soudure key lock',
   },
   gardener: {
-    names:
-      'espaces verts, élagueur, élagage, jardinage, pisciniste, landscaper',
+    names: 'espaces verts, élagueur, élagage, jardinage, landscaper',
     needs:
       'jardin haie pelouse gazon tonte tondre tailler arbre abattage débroussaillage clôture garden lawn hedge',
+    sorts: 'pisciniste',
   },
   'heating-fuel': {
     names: 'combustibles',
     needs: 'granulés pellets stère mazout bûche',
   },
   cleaning: {
-    names: 'propreté, conciergerie, désinsectisation, dératisation',
+    names: 'propreté, désinsectisation, dératisation',
     needs: 'ménage nettoyer vitres nuisibles guêpe frelon cleaner',
+    sorts: 'conciergerie',
   },
   garage: {
     names:
       'garagiste, garage automobile, mécanicien, mécanique, carrosserie, carrossier, concessionnaire, automobile, car repair, mechanic',
     needs:
-      'voiture auto moto véhicule panne pneu crevé crevaison vidange frein batterie révision embrayage brise dépanneuse car tyre tire breakdown',
+      'voiture auto moto véhicule panne pneu crevé crevaison vidange frein batterie révision embrayage pare-brise dépanneuse car tyre tire breakdown',
   },
   fuel: {
     names: 'station essence, carburants, borne de recharge, gas station',
@@ -69,11 +71,12 @@ export const TRADES_WORDS = {
   },
   'driving-school': {
     names: 'autoécole, école de conduite',
-    needs: 'permis conduire code licence',
+    needs: 'permis conduire code licence voiture',
   },
   taxi: {
-    names: 'vtc, transporteur, autocar, déménageur, déménagement, gare',
+    names: 'vtc, transporteur',
     needs: 'chauffeur navette trajet bus cab',
+    sorts: 'déménageur, déménagement, gare, autocar',
   },
   bicycle: {
     names: 'cycles, vélociste, bike shop',

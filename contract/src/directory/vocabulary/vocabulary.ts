@@ -12,6 +12,12 @@ export interface CategoryWords {
   names: string;
   /** What people go there for, separated by spaces: "cheveux coupe". */
   needs: string;
+  /**
+   * Narrower trades, separated by commas. They tell an entry's category, but
+   * search does not lend them to the whole category: a rugby club is no answer
+   * to "basket".
+   */
+  sorts?: string;
 }
 
 export const VOCABULARY: Record<CategoryId, CategoryWords> = {
