@@ -1,0 +1,83 @@
+import {marks, parts, trait, type Entry} from './meaning';
+
+export const ANIMAL_FEATURES: Entry[] = [
+  ...trait('sex', {
+    female: `femelle, chatte, chatonne, minette, chienne, louloute, lapine, jument, anesse,
+      sterilisee, gestante, female, spayed`,
+    male: 'male, matou, castre, hongre, tomcat',
+  }),
+  ...trait('age', {
+    'young/baby': 'chaton, chatonne, chiot, lapereau, bebe, kitten, puppy, pup',
+    young: 'jeune, young',
+    grown: 'adulte, adult',
+    'grown/old': 'vieux, vieil, vieille, agee, senior, old, elderly',
+  }),
+  ...trait('size', {
+    small: 'petit, ptit, petite taille, nain, minuscule, small, little, tiny',
+    large: 'grand, gros, enorme, costaud, imposant, big, large',
+  }),
+  ...trait('hair', {
+    long: `poil long, poil mi long, long poil, angora, poilu, long haired, long hair,
+      longhaired, fluffy, maine coon, persan, norvegien`,
+    short: 'poil court, poil ras, short haired, short hair, shorthaired',
+  }),
+  ...trait('identified', {
+    yes: 'puce, identifie, tatoue, tatouage, chip, chipped, microchip, microchipped',
+  }),
+  ['collier, harnais, collar, harness', {traits: {collar: 'yes'}}],
+  ['collier', {part: 'accessory'}],
+  ['collar', {part: 'accessory', english: true}],
+  ['yeux, oeil', {part: 'eyes'}],
+  ['eye', {part: 'eyes', english: true}],
+  ['pelage, robe, poil, fourrure, plumage, couleur', {cue: 'with'}],
+  ...parts('accessory', {
+    harness: ['harnais', 'harness'],
+    bandana: ['bandana, foulard', 'scarf'],
+    legRing: ['bague', 'ring'],
+    halter: ['licol', 'halter'],
+  }),
+  ...parts('other', {
+    tag: ['medaille, medaillon, plaque', 'tag'],
+    bell: ['clochette, grelot, cloche', 'bell'],
+    lead: ['laisse, longe', 'leash'],
+    earTag: ['boucle', 'ear tag'],
+  }),
+  ...parts('body', {
+    paws: ['patte, chaussette, botte, patoune, pied', 'paw, sock, leg, feet'],
+    chest: [
+      'poitrail, plastron, poitrine, cou, gorge, torse, bavette, cravate, menton',
+      'chest, bib, neck, throat, chin',
+    ],
+    belly: ['ventre, bidon, dessous', 'belly, tummy'],
+    tail: ['queue', 'tail'],
+    ear: ['oreille', 'ear'],
+    face: [
+      'museau, nez, truffe, tete, front, masque, joue, visage, liste, bec',
+      'nose, muzzle, head, face',
+    ],
+    back: ['dos, flanc', 'flank'],
+    wing: ['aile', 'wing'],
+    mane: ['criniere, crin', 'mane'],
+    spot: ['tache, marque, etoile, point, touche', 'spot, patch, patches'],
+  }),
+  ...marks({
+    limp: 'boite, boiteux, boiteuse, boitille, boiterie, claudique, limp, limping',
+    threeLegs: 'trois patte, 3 patte, ampute, tripode, three leg, manque patte',
+    oneEye: 'borgne, seul oeil, manque oeil, oeil creve, oeil ferme, one eye',
+    oddEyes: 'vairon, yeux vairon',
+    blind: 'aveugle, cataracte, blind',
+    deaf: 'sourd, entend pas, entend mal, entend rien, deaf',
+    shortTail: `queue coupe, queue courte, sans queue, pas queue, moignon, demi queue,
+      short tail, no tail`,
+    bentTail: 'queue casse, queue tordu, queue crochet, kinked',
+    notch: `entaille, encoche, dechire, fendu, abime, echancre, ebreche, oreille coupe,
+      oreille casse, notch, torn`,
+    lopEars: 'oreille tombant, oreille pendant, lapin belier, lop',
+    scar: 'cicatrice, balafre, scar',
+    curly: 'frise, curly',
+    horns: 'corne, cornu, horn',
+    crest: 'huppe, crete, houppette',
+    tracker: 'gps, traceur, airtag',
+  }),
+  ['lapin belier', {subject: 'rabbit'}],
+];

@@ -1,0 +1,72 @@
+import {distance} from 'fastest-levenshtein';
+
+const SHORTEST_BY_SOUND = 4;
+// Below this, one wrong letter makes another word: rouge and route, lapin and sapin.
+const SHORTEST_BY_EDIT = 7;
+
+/** The word without its plural, then without its feminine ending. */
+function baseForms(word: string): string[] {
+  const singular = word.replace(/(?<=..)[sx]$/, '');
+  return [
+    word,
+    singular,
+    singular.replace(/(?<=...)e$/, ''),
+    singular.replace(/(?<=..)([nlst])\1e$/, '$1'),
+  ];
+}
+
+/** One spelling for what sounds alike in French: "colier", "téléfone". */
+function soundOf(word: string): string {
+  return word
+    .replace(/ph/g, 'f')
+    .replace(/e?au/g, 'o')
+    .replace(/y/g, 'i')
+    .replace(/qu|ck/g, 'k')
+    .replace(/(?<=...)(er|ez)$/, 'e')
+    .replace(/(\p{L})\1/gu, '$1');
+}
+
+/** What the forms of a word outside the lexicon have in common. */
+export function stemOf(word: string): string {
+  return soundOf(word).replace(/(?<=...)e*[sx]?$/, '');
+}
+
+function swapsOf(word: string): string[] {
+  return Array.from(
+    {length: word.length - 2},
+    (_, at) =>
+      word.slice(0, at + 1) + word[at + 2] + word[at + 1] + word.slice(at + 3),
+  );
+}
+
+/** Gives the known word behind an inflected or mistyped one, else the word. */
+export function createSpeller(
+  known: ReadonlySet<string>,
+  worthCorrecting: readonly string[],
+): (word: string) => string {
+  const bySound = new Map(worthCorrecting.map(word => [soundOf(word), word]));
+  const targets = new Set(worthCorrecting);
+  const long = worthCorrecting.filter(word => word.length >= SHORTEST_BY_EDIT);
+
+  const correct = (form: string) =>
+    bySound.get(soundOf(form)) ??
+    swapsOf(form).find(swap => targets.has(swap)) ??
+    long.find(
+      word =>
+        word[0] === form[0] &&
+        Math.abs(word.length - form.length) <= 1 &&
+        distance(word, form) <= 1,
+    );
+
+  return word => {
+    const forms = [...new Set(baseForms(word))];
+    return (
+      forms.find(form => known.has(form)) ??
+      forms
+        .filter(form => form.length >= SHORTEST_BY_SOUND && form.length < 20)
+        .map(correct)
+        .find(Boolean) ??
+      word
+    );
+  };
+}
