@@ -1,0 +1,4 @@
+/** A length that grows with the reader's text size. A phone scales text itself. */
+export function textSize(points: number): number {
+  return points;
+}

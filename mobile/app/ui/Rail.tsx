@@ -1,0 +1,23 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {space} from '../styles/theme';
+
+/** Scrolls sideways, out to the screen's edges from within the gutter. */
+export function Rail({children}: {children: ReactNode}) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.rail}
+      contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg},
+  content: {alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg},
+});

@@ -1,0 +1,102 @@
+import {useContext, type ReactNode, type Ref} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {layout} from '../styles/layout';
+import {colors, space} from '../styles/theme';
+import {ScreenDefaults} from './ScreenDefaults';
+import {TopBar, type TopBarProps} from './TopBar';
+
+export interface ScreenProps extends TopBarProps {
+  banner?: ReactNode;
+  /** Stays in view above the content. */
+  header?: ReactNode;
+  children?: ReactNode;
+  /** Otherwise the children fill the screen and bring their own gutter. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  footer?: ReactNode;
+  fab?: ReactNode;
+  ground?: 'plain' | 'backdrop';
+}
+
+export function Screen({
+  banner,
+  header,
+  children,
+  scroll,
+  scrollRef,
+  refreshControl,
+  footer,
+  fab,
+  ground = 'plain',
+  ...bar
+}: ScreenProps) {
+  const defaults = useContext(ScreenDefaults);
+  const insets = useSafeAreaInsets();
+  const column = bar.wide ? layout.wideColumn : layout.column;
+  const clearOfEdges = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: defaults.hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[layout.fill, styles[ground], clearOfEdges]}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <TopBar {...bar} onBack={bar.onBack ?? defaults.onBack} />
+        {defaults.banner}
+        {banner}
+        {header ? <View style={[column, styles.header]}>{header}</View> : null}
+        <View role="main" style={layout.fill}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[
+                column,
+                layout.gutter,
+                fab ? layout.aboveFab : styles.end,
+              ]}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[layout.fill, column]}>{children}</View>
+          )}
+          {fab ? <View style={[column, styles.fabLayer]}>{fab}</View> : null}
+        </View>
+        {footer ? (
+          <View style={styles.footerBar}>
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plain: {backgroundColor: colors.ground},
+  backdrop: {backgroundColor: colors.backdrop},
+  header: {paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm},
+  end: {paddingBottom: space.xxl},
+  fabLayer: {position: 'absolute', height: '100%', pointerEvents: 'box-none'},
+  footerBar: {
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.ground,
+  },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+  },
+});
