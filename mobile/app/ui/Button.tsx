@@ -42,7 +42,12 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={[styles.button, compact && styles.compact, styles[variant], style]}>
+      style={[
+        styles.button,
+        compact && styles.compact,
+        styles[variant],
+        style,
+      ]}>
       {loading ? (
         <ActivityIndicator aria-hidden size={18} color={toneColors[tone]} />
       ) : (

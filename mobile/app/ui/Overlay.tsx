@@ -46,9 +46,7 @@ export function Overlay({
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.stage, style]}>
+        <View onAccessibilityEscape={onClose} style={[styles.stage, style]}>
           {children}
         </View>
       </KeyboardAvoidingView>

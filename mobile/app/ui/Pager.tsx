@@ -50,7 +50,11 @@ export function Pager({urls, renderPhoto, firstIndex = 0, style}: Props) {
           }>
           {urls.map((url, page) => (
             <View key={url} style={size}>
-              {renderPhoto(url, t('photoOf', {position: page + 1, total}), page)}
+              {renderPhoto(
+                url,
+                t('photoOf', {position: page + 1, total}),
+                page,
+              )}
             </View>
           ))}
         </ScrollView>

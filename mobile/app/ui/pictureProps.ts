@@ -1,6 +1,6 @@
 import type {ImageStyle, StyleProp} from 'react-native';
 
-import {serverUrl} from '../config/serverUrl';
+import {serverUrl} from '../config';
 
 export interface PictureProps {
   /** As the server gives it. */
