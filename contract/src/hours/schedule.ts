@@ -1,10 +1,14 @@
 export const DAY_MINUTES = 24 * 60;
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** Minutes since midnight. `to` passes 1440 when the span runs into the next day. */
 export type Span = [from: number, to: number];
 
 /** Both ends included, as `MMDD` for every year or `YYYYMMDD` for one. */
 export type DateRange = [from: number, to: number];
+
+/** ISO week numbers, both ends included, taking one week in every `step`. */
+export type WeekRange = [from: number, to: number, step: number];
 
 /** The days that a rule speaks of: those that meet every field given. */
 export interface Selector {
@@ -17,8 +21,7 @@ export interface Selector {
   dates?: DateRange[];
   /** So many days after Easter Sunday. */
   easter?: number;
-  /** ISO week numbers. */
-  weeks?: number[];
+  weeks?: WeekRange[];
 }
 
 export type RuleState = 'open' | 'closed' | 'appointment' | 'unknown';

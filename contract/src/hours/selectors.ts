@@ -1,0 +1,73 @@
+import type {CalendarDay} from './calendarDay';
+import type {DateRange, Selector} from './schedule';
+
+export const isYearly = ([from]: DateRange) => from < 10_000;
+
+export function inYearlyRange([from, to]: DateRange, monthDay: number) {
+  return from <= to
+    ? from <= monthDay && monthDay <= to
+    : from <= monthDay || monthDay <= to;
+}
+
+function inDates({dates}: Selector, day: CalendarDay): boolean {
+  return (
+    !dates ||
+    dates.some(range =>
+      isYearly(range)
+        ? inYearlyRange(range, day.monthDay)
+        : range[0] <= day.date && day.date <= range[1],
+    )
+  );
+}
+
+export function selects(selector: Selector, day: CalendarDay): boolean {
+  const {weekdays, nth, holiday, easter, weeks} = selector;
+  return (
+    (!weekdays || weekdays.includes(day.weekday)) &&
+    (!holiday || day.holiday) &&
+    (!nth || nth.includes(day.nth) || nth.includes(day.nthFromEnd)) &&
+    (easter === undefined || easter === day.afterEaster) &&
+    (!weeks ||
+      weeks.some(
+        ([from, to, step]) =>
+          from <= day.week && day.week <= to && (day.week - from) % step === 0,
+      )) &&
+    inDates(selector, day)
+  );
+}
+
+/** It picks out holidays or single dates, where others set a routine. */
+export function namesDays({holiday, easter, dates}: Selector): boolean {
+  return (
+    holiday === true ||
+    easter !== undefined ||
+    (dates?.every(range => range[0] === range[1] || !isYearly(range)) ?? false)
+  );
+}
+
+/** The day lies in the part of the year whose routine the selector sets. */
+export function inSeason(selector: Selector, day: CalendarDay): boolean {
+  const {holiday, easter, weeks} = selector;
+  return (
+    !holiday &&
+    easter === undefined &&
+    (!weeks ||
+      weeks.some(
+        ([from, to, step]) => from - step < day.week && day.week < to + step,
+      )) &&
+    inDates(selector, day)
+  );
+}
+
+/** Sorted weekdays as runs of consecutive ones. */
+export function weekdayRuns(weekdays: number[]): [from: number, to: number][] {
+  return weekdays
+    .filter(day => !weekdays.includes(day - 1))
+    .map(from => {
+      let to = from;
+      while (weekdays.includes(to + 1)) {
+        to++;
+      }
+      return [from, to];
+    });
+}
