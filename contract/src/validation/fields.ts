@@ -7,10 +7,10 @@ import {readPhone} from './phone';
 /** Refuses a value from a `custom` rule; `field` names a child of an object. */
 export function refuseField(
   helpers: CustomHelpers,
-  text: Localised,
+  message: Localised,
   field?: string,
 ): ErrorReport {
-  return helpers.error('any.invalid', {text, field});
+  return helpers.error('any.invalid', {text: message, field});
 }
 
 const trimmed = Joi.string().trim();
@@ -32,13 +32,25 @@ export function text(min: number, max: number): Joi.StringSchema {
 
 const blank = trimmed.valid('', null);
 
+function whenBlank(
+  schema: Joi.Schema,
+  replacement: '' | null,
+): Joi.AlternativesSchema {
+  return Joi.alternatives()
+    .conditional(blank.required(), {then: blank, otherwise: schema})
+    .custom((value: unknown) =>
+      value === '' || value === null ? replacement : value,
+    );
+}
+
 /** Lets a field be cleared: null and blank text both become null. */
 export function clearable(schema: Joi.Schema): Joi.AlternativesSchema {
-  return Joi.alternatives()
-    .conditional(blank, {then: blank, otherwise: schema})
-    .custom((value: unknown) =>
-      typeof value === 'string' && !value.trim() ? null : value,
-    );
+  return whenBlank(schema, null);
+}
+
+/** Text that may be left blank. Null is taken as blank too. */
+export function optionalText(max: number): Joi.AlternativesSchema {
+  return whenBlank(text(1, max), '');
 }
 
 export const title = text(3, 80);
@@ -98,8 +110,10 @@ const INSTANT =
 export const instant = trimmed
   .max(40)
   .custom((value: string, helpers) => {
-    const date = new Date(value);
-    return isDay(INSTANT.exec(value)?.[1] ?? '') &&
+    // A `+` that was not escaped in a query arrives as a space.
+    const typed = value.replace(' ', '+');
+    const date = new Date(typed);
+    return isDay(INSTANT.exec(typed)?.[1] ?? '') &&
       !Number.isNaN(date.getTime())
       ? date.toISOString()
       : refuseField(helpers, {
@@ -109,16 +123,31 @@ export const instant = trimmed
   })
   .description('ISO 8601 with an offset');
 
-export const cursor = Joi.string().max(400);
-export const scope = Joi.string().valid('village', 'nearby');
+export const cursor = Joi.string().max(800).empty('');
+export const scope = Joi.string().valid('village', 'nearby').empty('');
 export const pageQuery = Joi.object({cursor});
 
-/** The schema of a PATCH: any field may be left out, and none gets a default. */
-export function patchOf<Input>(
-  schema: Joi.ObjectSchema<Input>,
-): Joi.ObjectSchema<Partial<Input>> {
-  const names = Object.keys(schema.describe().keys ?? {});
-  return schema
-    .fork(names, field => field.optional())
-    .prefs({noDefaults: true});
+/** An array whose length is checked first, so that a huge one is refused without being read. */
+export function list(item: Joi.Schema, max: number): Joi.ArraySchema {
+  return Joi.array()
+    .max(max)
+    .when(Joi.array().max(max), {then: Joi.array().items(item)});
+}
+
+/** `HH:MM`. */
+export const timeOfDay = trimmed.pattern(/^(?:[01]\d|2[0-3]):[0-5]\d$/);
+
+/** A rule for an object: the day or instant `last`, when given, is not before `first`. */
+export function inOrder(first: string, last: string): Joi.CustomValidator {
+  return (value, helpers) =>
+    value[first] && value[last] && value[last] < value[first]
+      ? refuseField(
+          helpers,
+          {
+            fr: 'La fin ne peut pas précéder le début.',
+            en: 'The end cannot be before the start.',
+          },
+          last,
+        )
+      : value;
 }

@@ -51,6 +51,7 @@ declare module '../api' {
   interface Routes {
     'GET /villages': {query: VillageQuery; reply: Page<VillageSummary>};
     'GET /villages/:slug': {reply: Village};
+    'GET /villages/:slug/queues': {reply: Record<string, number>};
     'PATCH /villages/:slug': {body: Partial<VillageProfile>; reply: Village};
   }
 }
