@@ -1,0 +1,28 @@
+import {
+  createHash,
+  createHmac,
+  randomBytes,
+  timingSafeEqual,
+} from 'node:crypto';
+
+export function sign(secret: string, ...parts: (string | number)[]): string {
+  return createHmac('sha256', secret)
+    .update(JSON.stringify(parts.map(String)))
+    .digest('base64url');
+}
+
+/** What to store in place of a single-use token. */
+export function digest(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+export function isSameToken(given: string, expected: string): boolean {
+  return timingSafeEqual(
+    Buffer.from(digest(given)),
+    Buffer.from(digest(expected)),
+  );
+}
+
+export function newToken(): string {
+  return randomBytes(32).toString('base64url');
+}
