@@ -1,0 +1,7 @@
+<!doctype html>
+<html>
+  <head>
+    <!--head-->
+  </head>
+  <body></body>
+</html>
