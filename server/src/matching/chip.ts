@@ -1,8 +1,8 @@
-const GAP = String.raw`[\s.\-/]{0,3}`;
+const GAP = String.raw`[\s.\-]{0,3}`;
 const digits = (count: string) => String.raw`\d(?:${GAP}\d){${count}}(?!\d)`;
 const after = (cue: string) => String.raw`(?<=(?:${cue})[^\d]{0,40})`;
 
-const PHONE = String.raw`(?:0|\+33 ?)[1-9](?:[ .-]?\d\d){4}(?!\d)`;
+const PHONE = String.raw`(?:0|(?:\+|00)33 ?)[1-9](?:[ .-]?\d\d){4}(?!\d)`;
 const CHIP = digits('14');
 // A number that lacks a digit or has one too many gives as much away.
 const MISTYPED_CHIP = `${after('puc[eé]|chip|i-?cad')}${digits('12,15')}`;
@@ -40,7 +40,7 @@ export function hideChips(text: string, known?: string | null): string {
   const rest =
     id.length < SHORTEST_ID
       ? text
-      : text.replace(new RegExp([...id].join(GAP), 'gi'), MASK);
+      : text.replace(new RegExp([...id].join('\\W{0,3}'), 'gi'), MASK);
   return rest.replace(NUMBERS, (whole, found) => (found ? MASK : whole));
 }
 

@@ -50,7 +50,9 @@ export function profileOf(report: ReportText): MatchProfile {
   }
 
   const chosen = report.subject && !isVague(report.subject) && report.subject;
-  const subject = chosen || readSubject(clauses);
+  const headline = readWords(title);
+  const subject =
+    chosen || readSubject(clauses, !isAnimal && headline.length > 0);
   const colours = readColours(clauses, subject);
   const main = report.colours?.length ? [...report.colours] : colours.main;
   const chips = [
@@ -75,7 +77,7 @@ export function profileOf(report: ReportText): MatchProfile {
     marks: [...readMarks(clauses, subject, isAnimal), ...colours.marks],
     names: readNames(clauses),
     words: readWords(clauses),
-    headline: readWords(title),
+    headline,
     place: readPlace(read(report.place), clauses),
   };
 }

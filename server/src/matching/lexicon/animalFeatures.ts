@@ -64,9 +64,9 @@ export const ANIMAL_FEATURES: Entry[] = [
     limp: 'boite, boiteux, boiteuse, boitille, boiterie, claudique, limp, limping',
     threeLegs: 'trois patte, 3 patte, ampute, tripode, three leg, manque patte',
     oneEye: 'borgne, seul oeil, manque oeil, oeil creve, oeil ferme, one eye',
-    oddEyes: 'vairon, yeux vairon',
+    oddEyes: 'vairon, yeux vairon, oeil bleu',
     blind: 'aveugle, cataracte, blind',
-    deaf: 'sourd, entend pas, entend mal, entend rien, deaf',
+    deaf: 'sourd, entend pas, entend mal, entend rien, rien entendre, deaf',
     shortTail: `queue coupe, queue courte, sans queue, pas queue, moignon, demi queue,
       short tail, no tail`,
     bentTail: 'queue casse, queue tordu, queue crochet, kinked',
@@ -79,5 +79,6 @@ export const ANIMAL_FEATURES: Entry[] = [
     crest: 'huppe, crete, houppette',
     tracker: 'gps, traceur, airtag',
   }),
+  ['medaille, medaillon, plaque, tag', {bearsName: true}],
   ['lapin belier', {subject: 'rabbit'}],
 ];

@@ -29,6 +29,8 @@ const FILLERS = `
   type genre style sorte race croise modele taille moyen clair fonce sombre uni petit grand gros
   porte portait paire jeu contenant contient interieur dedans dessus bout cote gauche droit arriere
   maison jardin garage cave grange terrasse village commune quartier secteur terre sol banc chine
+  chez passe suite reste quitte manger voit inconnu illisible efface date lisible mis met dit pense
+  crois connait connaissez reconnait reconnaitre habite vit dort sort peine presque possible
   pres proche devant derriere autour long bord face niveau coin pied alentour loin entree sortie
   and but it its is was are has have had he she his her him i we you your they this that to in at
   for from by near around very please lost found missing seen last since call help reward thanks
@@ -38,9 +40,28 @@ const FILLERS = `
 export const GRAMMAR: Entry[] = [
   [FILLERS.trim().replace(/\s+/g, ',').replaceAll('_', ' '), {cue: 'filler'}],
   [
-    'nuit noire, boite lettre, se laisse, ne laisse, anti puce, year old, grand mere, grand pere',
+    'nuit noire, boite aux lettre, feu artifice, coup feu, se laisse, ne laisse, anti puce, year old, grand mere, grand pere',
     {cue: 'filler'},
   ],
+  ...entries(
+    {
+      townHall: 'mairie, hotel ville, town hall',
+      library: 'bibliotheque, mediatheque, library',
+      busStop: 'abribus, arret bus, arret car, bus stop',
+      pitch: 'stade, terrain foot, terrain football',
+      park: 'parc, square, aire jeu, jardin public, park, playground',
+      hall: 'salle fete, salle polyvalente, foyer rural',
+      gym: 'gymnase, salle sport, dojo',
+      school: 'ecole, maternelle, cantine, garderie, school',
+      church: 'eglise, parvis, messe, church',
+      market: 'marche, halle, market',
+      bakery: 'boulangerie, boulanger, bakery',
+      pond: 'etang, lac, plan eau, lake',
+      river: 'riviere, berge, ruisseau, river',
+      woods: 'bois, foret, woods',
+    },
+    spot => ({spot}),
+  ),
   ...entries<Cue>(
     {
       negation: 'sans, pas, ni, non, aucun, no, not, without',
@@ -54,7 +75,8 @@ export const GRAMMAR: Entry[] = [
         poursuivi par, chasse par, attaque par`,
       possessive: 'mon, ma, mes, notre, nos, my, our',
       on: 'sur, sous, au, aux, au bout, au niveau, under',
-      with: 'avec, with',
+      with: 'avec, with, contenant, contient',
+      in: 'dans, in',
     },
     cue => ({cue}),
   ),

@@ -12,27 +12,30 @@ export interface Lexicon {
   spell(word: string): string;
 }
 
-function createLexicon(vocabulary: Entry[]): Lexicon {
-  const phrases = new Map<string, Meaning>();
-  const split = (list: string) => list.split(/,\s*/);
-  for (const [list, meaning] of vocabulary) {
-    for (const phrase of split(list)) {
-      const earlier = phrases.get(phrase);
-      const traits = {...earlier?.traits, ...meaning.traits};
-      phrases.set(phrase, {...earlier, ...meaning, traits});
-    }
-  }
-  const words = () => [...phrases.keys()].flatMap(phrase => phrase.split(' '));
-  const descriptive = [...new Set(words())];
-  const grammar = new Map(
-    GRAMMAR.flatMap(([list, meaning]) =>
-      split(list).map(phrase => [phrase, meaning] as const),
-    ),
+const phrasesIn = (table: Entry[]) =>
+  table.flatMap(([list, meaning]) =>
+    list.split(/,\s*/).map(phrase => ({words: phrase.split(' '), meaning})),
   );
-  for (const [phrase, meaning] of grammar) {
-    phrases.set(phrase, phrases.get(phrase) ?? meaning);
+
+function createLexicon(vocabulary: Entry[]): Lexicon {
+  const descriptive = phrasesIn(vocabulary);
+  const grammar = phrasesIn(GRAMMAR);
+  const spell = createSpeller(
+    [...descriptive, ...grammar].map(({words}) => words),
+    descriptive.flatMap(({words}) => words),
+  );
+  const keyOf = (words: string[]) => words.map(spell).join(' ');
+
+  const phrases = new Map<string, Meaning>();
+  for (const {words, meaning} of descriptive) {
+    const earlier = phrases.get(keyOf(words));
+    const traits = {...earlier?.traits, ...meaning.traits};
+    phrases.set(keyOf(words), {...earlier, ...meaning, traits});
   }
-  return {phrases, spell: createSpeller(new Set(words()), descriptive)};
+  for (const {words, meaning} of grammar) {
+    phrases.set(keyOf(words), phrases.get(keyOf(words)) ?? meaning);
+  }
+  return {phrases, spell};
 }
 
 /** One per category, since a "collier" or a "chat" is not the same thing in each. */

@@ -21,6 +21,8 @@ export type Trait =
   | 'opens'
   | 'count';
 
+export const familyOf = (value: string) => value.split('/', 1)[0];
+
 /** A word that changes how its neighbours are read. */
 export type Cue =
   | 'filler'
@@ -31,6 +33,7 @@ export type Cue =
   | 'aside'
   | 'possessive'
   | 'on'
+  | 'in'
   | 'with';
 
 export interface Meaning {
@@ -47,6 +50,10 @@ export interface Meaning {
   nameLike?: boolean;
   /** A colour only on jewellery: "argent" is also money. */
   metal?: boolean;
+  /** A name may be written on it: a capitalised word that follows is one. */
+  bearsName?: boolean;
+  /** A place that most villages have, under one name for all its synonyms. */
+  spot?: string;
   cue?: Cue;
 }
 

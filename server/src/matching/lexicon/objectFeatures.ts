@@ -118,6 +118,7 @@ export const OBJECT_FEATURES: Entry[] = [
     football: 'foot, football',
   }),
   ['bip, telecommande portail', {mark: 'remote'}],
+  ['etiquette, label, tag', {bearsName: true}],
   ['badge', {mark: 'badge'}],
   ['monture, cadre, couleur, frame', {cue: 'with'}],
 ];

@@ -39,13 +39,24 @@ function swapsOf(word: string): string[] {
   );
 }
 
+/** The "grise" of "carte grise" is no word of its own, or it would hide "gris". */
+function knownWords(phrases: readonly string[][]): Set<string> {
+  const alone = new Set(phrases.filter(words => words.length === 1).flat());
+  const isInflected = (word: string) =>
+    !alone.has(word) && baseForms(word).some(form => alone.has(form));
+  return new Set(phrases.flat().filter(word => !isInflected(word)));
+}
+
 /** Gives the known word behind an inflected or mistyped one, else the word. */
 export function createSpeller(
-  known: ReadonlySet<string>,
-  worthCorrecting: readonly string[],
+  phrases: readonly string[][],
+  descriptive: readonly string[],
 ): (word: string) => string {
+  const known = knownWords(phrases);
+  const targets = new Set(descriptive.filter(word => known.has(word)));
+  const worthCorrecting = [...targets];
   const bySound = new Map(worthCorrecting.map(word => [soundOf(word), word]));
-  const targets = new Set(worthCorrecting);
+
   const long = worthCorrecting.filter(word => word.length >= SHORTEST_BY_EDIT);
 
   const correct = (form: string) =>

@@ -22,7 +22,11 @@ function partAfter(clause: Clause, at: number): Term | undefined {
   if (next?.english) {
     return next;
   }
-  return next?.cue === 'on' && second?.part === 'body' && !third?.colour
+  const followsSubject = clause[at - 1]?.subject !== undefined;
+  return !followsSubject &&
+    next?.cue === 'on' &&
+    second?.part === 'body' &&
+    !third?.colour
     ? second
     : undefined;
 }

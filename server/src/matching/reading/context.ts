@@ -28,7 +28,9 @@ function nounGroup(terms: Term[]): Term[] {
 const RULES: Partial<Record<Cue, (following: Term[]) => void>> = {
   // "sans tache blanche", "pas vu de collier", but not "pas farouche collier rouge".
   negation: following => {
-    const skipped = leading(following, ({text}) => /^(vu|porte)$/.test(text));
+    const skipped = leading(following, ({text}) =>
+      /^(vu|porte|encore)$/.test(text),
+    );
     const [first, ...rest] = following.slice(skipped.length);
     if (first && !first.cue) {
       const colours = first.part ? leading(rest, term => !!term.colour) : [];
@@ -68,6 +70,10 @@ export function applyContext(clause: Clause, byFinder: boolean): void {
   for (const [at, term] of clause.entries()) {
     if (term.nameLike && term.capitalised) {
       term.role ??= 'name';
+    }
+    const next = clause[at + 1];
+    if (term.bearsName && next?.capitalised && !next.known) {
+      next.role ??= 'name';
     }
     if (!term.cue || term.role) {
       continue;

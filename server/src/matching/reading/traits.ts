@@ -1,6 +1,6 @@
 import type {Subject} from '@village/contract/lostfound/details';
-import type {Trait} from '../lexicon/meaning';
-import {isOtherThing} from './subject';
+import {familyOf, type Trait} from '../lexicon/meaning';
+import {isAccessory, isOtherThing} from './subject';
 import type {Clause, Term} from './terms';
 
 export type Traits = Partial<Record<Trait, string[]>>;
@@ -80,11 +80,20 @@ export function readTraits(
       const counted = numberFacts(clause, at, term).filter(
         ([name]) => isAnimal === (name === 'age'),
       );
-      const stated = isOfPart ? [] : statedFacts(term, subject);
+      const stated = (isOfPart ? [] : statedFacts(term, subject)).filter(
+        ([name]) => name !== 'variety' || !isAccessory(clause, at),
+      );
       for (const [name, value] of [...stated, ...counted]) {
         traits[name] = narrowest([...(traits[name] ?? []), value]);
       }
     }
+  }
+  const [named] = traits.variety ?? [];
+  // A bracelet with its medal is a bracelet, but papers are lost several at a time.
+  if (named && subject !== 'papers') {
+    traits.variety = traits.variety?.filter(
+      value => familyOf(value) === familyOf(named),
+    );
   }
   return traits;
 }

@@ -7,7 +7,8 @@ import type {Clause, Term} from './terms';
 const MOST_WORDS = 30;
 
 const distinct = (words: string[]) => [...new Set(words)].slice(0, MOST_WORDS);
-const stems = (terms: Term[]) => distinct(terms.map(({text}) => stemOf(text)));
+const stems = (terms: Term[]) =>
+  distinct(terms.map(({text, spot}) => spot ?? stemOf(text)));
 
 const isPhoneOrCount = (text: string) =>
   /^(\d{1,2}|\d{9,}|\d+h\d*)$/.test(text);
@@ -34,7 +35,10 @@ export function readNames(clauses: Clause[]): string[] {
 }
 
 export function readPlace(field: Clause[], clauses: Clause[]): string[] {
-  const inText = clauses.flat().filter(term => term.role === 'place');
+  // In a text, the town hall is where things are handed in.
+  const inText = clauses
+    .flat()
+    .filter(({role, spot}) => (spot ? spot !== 'townHall' : role === 'place'));
   return stems([...field.flat(), ...inText].filter(isTelling));
 }
 

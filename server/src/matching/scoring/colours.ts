@@ -28,7 +28,7 @@ const anyNear = (ours: Colour[], theirs: Colour[]) =>
 
 /** Names the pattern that a list of colours amounts to. A ginger tabby is first of all ginger. */
 function coatOf({category, subject, colours, patches}: MatchProfile): Colour[] {
-  if (category === 'object' || colours.length < 2) {
+  if (category === 'object' || colours.length + patches.length < 2) {
     return colours;
   }
   const has = (colour: Colour) =>
@@ -36,7 +36,7 @@ function coatOf({category, subject, colours, patches}: MatchProfile): Colour[] {
   if (has('black') && has('white') && (has('ginger') || has('brown'))) {
     return has('tabby') ? colours : ['tricolour'];
   }
-  if (subject === 'cat' && has('black') && has('ginger')) {
+  if (subject === 'cat' && !has('tabby') && has('black') && has('ginger')) {
     return ['tortoiseshell'];
   }
   return has('ginger') ? colours.filter(colour => colour !== 'tabby') : colours;

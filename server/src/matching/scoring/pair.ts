@@ -29,12 +29,29 @@ export const isFoundTooEarly = ({daysAfter}: Pair) =>
 function compareSubjects({lost, found}: Pair): Evidence {
   const code = lost.category === 'animal' ? 'species' : 'type';
   if (lost.subject && found.subject) {
-    return {points: 0, reason: {code}};
+    const isUnusualAnimal =
+      code === 'species' && lost.subject !== 'cat' && lost.subject !== 'dog';
+    return {points: isUnusualAnimal ? 0.7 : 0, reason: {code}};
   }
   const isNamedAlike =
     shared(lost.headline, found.words).length > 0 ||
     shared(found.headline, lost.words).length > 0;
   return {points: isNamedAlike ? 0 : -3};
+}
+
+/** What strikes anyone who sees the animal, so that one report alone rarely says it. */
+const STRIKING = ['oneEye', 'threeLegs', 'shortTail'];
+
+function compareStriking({lost, found}: Pair): Evidence {
+  const strikingIn = ({marks, traits}: MatchProfile) => [
+    ...shared(marks, STRIKING),
+    ...(traits.age?.includes('young/baby') ? ['baby'] : []),
+  ];
+  const ours = strikingIn(lost);
+  const theirs = strikingIn(found);
+  const oneSided =
+    ours.length + theirs.length - 2 * shared(ours, theirs).length;
+  return {points: -0.6 * oneSided};
 }
 
 function compareDays({daysAfter, lost}: Pair): Evidence {
@@ -65,6 +82,7 @@ export function weigh(pair: Pair, rarity: Rarity): Evidence[] {
     pair.distanceKm === 0
       ? comparePlaces(lost, found, rarity)
       : compareVillages(pair),
+    compareStriking(pair),
     compareSubjects(pair),
     compareDays(pair),
   ];

@@ -1,5 +1,5 @@
 import type {MatchReason} from '@village/contract/lostfound/details';
-import type {Trait} from '../lexicon/meaning';
+import {familyOf, type Trait} from '../lexicon/meaning';
 import type {MatchProfile} from '../profile';
 import type {Evidence} from './evidence';
 
@@ -31,7 +31,6 @@ const WEIGHTS: Record<Trait, Weights> = {
 
 const LOST_COLLAR = -0.8;
 const COUNT_OFF_BY_ONE = -0.8;
-const familyOf = (value: string) => value.split('/', 1)[0];
 
 function pointsFor(name: Trait, lost: string, found: string): number {
   const {same, different, siblings = different / 3} = WEIGHTS[name];

@@ -47,7 +47,7 @@ export function compareDetails(
   );
   const points =
     Math.min(4.5, 1.6 * sumOf(marks, rarity)) +
-    Math.min(3, 0.9 * sumOf(words, rarity));
+    Math.min(3, 1.2 * sumOf(words, rarity));
   // Each points out features, and none of them the same.
   const unconfirmed =
     marks.length > 0 ? 0 : Math.min(lost.marks.length, found.marks.length, 2);
