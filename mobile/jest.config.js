@@ -8,7 +8,7 @@ const untranspiled = [
   'expo',
   '@expo',
   '@notifee',
-  '@sentry/react-native',
+  '@sentry',
   '@reduxjs',
   'immer',
   'react-redux',

@@ -1,3 +1,7 @@
 export function isWebAddress(url: string): boolean {
-  return /^https?:\/\/[^\s/]/i.test(url);
+  try {
+    return /^https?:$/.test(new URL(url).protocol);
+  } catch {
+    return false;
+  }
 }
