@@ -3,7 +3,9 @@ const path = require('node:path');
 
 const {getDefaultConfig} = require('expo/metro-config');
 
-const settings = path.join(__dirname, 'generated/settings.json');
+const settings =
+  process.env.VILLAGE_SETTINGS ??
+  path.join(__dirname, 'generated/settings.json');
 if (!existsSync(settings)) {
   throw new Error('Choose an app first: npm run -w mobile configure -- <name>');
 }

@@ -4,22 +4,35 @@ import {AppState} from 'react-native';
 
 import {serverUrl} from '../../config';
 
+type Listener = (online: boolean) => void;
+
+const listeners = new Set<Listener>();
+
+/**
+ * Only an answer from our server means online. The library's events would not
+ * do: on Android they pass on the system's own view, which is of the internet.
+ */
+async function readProbe({status}: Response): Promise<boolean> {
+  if (status === 200) {
+    listeners.forEach(listener => listener(true));
+  }
+  return status === 200;
+}
+
 // Before any listener, or the library would probe its default, a Google address.
 NetInfo.configure({
   reachabilityUrl: `${serverUrl}${API_PREFIX}/health`,
   reachabilityMethod: 'GET',
-  reachabilityTest: async response => response.status === 200,
-  // Android's own answer is about the internet, not about our server.
+  reachabilityTest: readProbe,
   useNativeReachability: false,
 });
 
-/** Returns the function that stops watching. */
-export function watchConnectivity(
-  listener: (online: boolean) => void,
-): () => void {
+/** The listener may hear the same value twice. Returns the function that stops watching. */
+export function watchConnectivity(listener: Listener): () => void {
+  listeners.add(listener);
   const unsubscribe = NetInfo.addEventListener(({isInternetReachable}) => {
-    if (isInternetReachable !== null) {
-      listener(isInternetReachable);
+    if (isInternetReachable === false) {
+      listener(false);
     }
   });
   // iOS sends no network event to an app in the background.
@@ -29,6 +42,7 @@ export function watchConnectivity(
     }
   });
   return () => {
+    listeners.delete(listener);
     unsubscribe();
     foreground.remove();
   };
