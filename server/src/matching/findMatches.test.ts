@@ -45,6 +45,7 @@ describe('in a tiny village', () => {
     ['Chatte noire', 'Chat noir, un mâle', 0],
     ['Chat noir sans collier', 'Chat noir avec collier', 0],
     ['Chat noir avec collier', 'Chat noir sans collier', 1],
+    ['Chat noir non castré', 'Chatte noire', 0],
     ['Beagle', 'Caniche', 0],
   ])('lost "%s" and found "%s" give %i', (lost, found, count) => {
     expect(

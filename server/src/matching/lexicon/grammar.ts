@@ -28,8 +28,8 @@ const FILLERS = `
   maigre mange nourri miaule aboie approcher attraper habitude sterilise veterinaire veto
   type genre style sorte race croise modele taille moyen clair fonce sombre uni petit grand gros
   porte portait paire jeu contenant contient interieur dedans dessus bout cote gauche droit arriere
-  maison jardin garage cave grange terrasse village commune quartier secteur terre sol banc chine
-  chez passe suite reste quitte manger voit inconnu illisible efface date lisible mis met dit pense
+  jardin garage cave grange terrasse village commune quartier secteur terre sol chine
+  chez passe suite repond reste quitte manger voit inconnu illisible efface date lisible mis met dit pense
   crois connait connaissez reconnait reconnaitre habite vit dort sort peine presque possible
   pres proche devant derriere autour long bord face niveau coin pied alentour loin entree sortie
   and but it its is was are has have had he she his her him i we you your they this that to in at
@@ -40,7 +40,7 @@ const FILLERS = `
 export const GRAMMAR: Entry[] = [
   [FILLERS.trim().replace(/\s+/g, ',').replaceAll('_', ' '), {cue: 'filler'}],
   [
-    'nuit noire, boite aux lettre, feu artifice, coup feu, se laisse, ne laisse, anti puce, year old, grand mere, grand pere',
+    'nuit noire, boite aux lettre, feu artifice, coup feu, boite livre, en velo, balade velo, sortie velo, se laisse, ne laisse, anti puce, year old, grand mere, grand pere',
     {cue: 'filler'},
   ],
   ...entries(
@@ -64,7 +64,7 @@ export const GRAMMAR: Entry[] = [
   ),
   ...entries<Cue>(
     {
-      negation: 'sans, pas, ni, non, aucun, no, not, without',
+      negation: 'sans, pas, n plus, ni, non, aucun, no, not, without',
       doubt: 'sais pas, sait pas, pas pu, ignore, verifier, not sure, t know',
       place: `rue, route, chemin, avenue, impasse, allee, place, boulevard, lieu dit, hameau,
         lotissement, quai, sentier, ruelle, residence, cafe, bar, auberge, restaurant, hotel,
@@ -73,6 +73,8 @@ export const GRAMMAR: Entry[] = [
         brode, initiale, named, called, name, answers to, engraved`,
       aside: `promenant, promenais, promenait, baladant, sortant, walking, effraye par,
         poursuivi par, chasse par, attaque par`,
+      scenery: `portail, voiture, camion, camionnette, fourgon, maison, volet, mur, barriere,
+        grille, poubelle, banc, panneau, voie`,
       possessive: 'mon, ma, mes, notre, nos, my, our',
       on: 'sur, sous, au, aux, au bout, au niveau, under',
       with: 'avec, with, contenant, contient',

@@ -31,6 +31,7 @@ export type Cue =
   | 'place'
   | 'name'
   | 'aside'
+  | 'scenery'
   | 'possessive'
   | 'on'
   | 'in'

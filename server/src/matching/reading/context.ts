@@ -19,7 +19,7 @@ function leading(terms: Term[], test: (term: Term, at: number) => boolean) {
 
 /** A noun with the colours and features that follow it: "mon chien noir". */
 function nounGroup(terms: Term[]): Term[] {
-  const start = terms.findIndex(term => term.subject);
+  const start = terms.findIndex(term => term.subject ?? term.traits?.motif);
   return start < 0 || terms.slice(0, start).some(term => term.cue === 'filler')
     ? []
     : leading(terms.slice(start), (term, at) => at === 0 || !!term.colour);
@@ -29,7 +29,7 @@ const RULES: Partial<Record<Cue, (following: Term[]) => void>> = {
   // "sans tache blanche", "pas vu de collier", but not "pas farouche collier rouge".
   negation: following => {
     const skipped = leading(following, ({text}) =>
-      /^(vu|porte|encore)$/.test(text),
+      /^(vu|porte|encore|son)$/.test(text),
     );
     const [first, ...rest] = following.slice(skipped.length);
     if (first && !first.cue) {
@@ -58,6 +58,8 @@ const RULES: Partial<Record<Cue, (following: Term[]) => void>> = {
       ),
       'name',
     ),
+  // "devant le portail vert"
+  scenery: ([next]) => setRole(next?.colour ? [next] : [], 'ignored'),
   aside: following => {
     if (following[0]?.cue === 'possessive' || following[0]?.subject) {
       setRole(nounGroup(following), 'aside');

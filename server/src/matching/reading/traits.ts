@@ -32,10 +32,13 @@ function numberFacts(clause: Clause, at: number, term: Term): Fact[] {
   if (number === undefined || !next) {
     return [];
   }
-  if (next.subject === 'keys' && /^(cle|key)/.test(next.text)) {
+  const counted = /^(petit|gros|grand)$/.test(next.text)
+    ? clause[at + 2]
+    : next;
+  if (counted?.subject === 'keys' && /^(cle|key)/.test(counted.text)) {
     return [['count', String(number)]];
   }
-  if (/^(depuis|y|for|since)$/.test(previous?.text ?? '')) {
+  if (/^(depuis|y|for|since|fille|fils)$/.test(previous?.text ?? '')) {
     return [];
   }
   if (/^(mois|month)$/.test(next.text)) {
@@ -47,9 +50,13 @@ function numberFacts(clause: Clause, at: number, term: Term): Fact[] {
 function statedFacts(term: Term, subject: Subject | null): Fact[] {
   const facts = Object.entries(term.traits ?? {}) as Fact[];
   if (term.role === 'negated') {
-    return facts.flatMap(([name]): Fact[] =>
-      DENIABLE.includes(name) ? [[name, 'no']] : [],
-    );
+    // "Non castré" is still a male.
+    return facts.flatMap(([name, value]): Fact[] => {
+      if (DENIABLE.includes(name)) {
+        return [[name, 'no']];
+      }
+      return name === 'sex' ? [[name, value]] : [];
+    });
   }
   if (term.role) {
     return [];
