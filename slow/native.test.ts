@@ -74,7 +74,7 @@ beforeAll(() =>
 afterAll(() => rmSync(scratch, {recursive: true}));
 
 test('Expo finds no duplicate or conflicting native module', async () => {
-  expect(await tool('expo-modules-autolinking', 'verify')).toMatch(/Verified/);
+  expect(await tool('expo-modules-autolinking', 'verify')).toMatch(/Everything is fine/);
 });
 
 test('React Native finds both projects', async () => {
