@@ -1,5 +1,6 @@
 import type {TextStyle, ViewStyle} from 'react-native';
 
+import {fontStack} from './fontStack';
 import {textSize} from './textSize';
 
 export const colors = {
@@ -63,9 +64,9 @@ export const sizes = {
 
 /** Each weight is a family of its own, the one naming that Android and iOS share. */
 export const fonts = {
-  regular: 'Inter-Regular',
-  semiBold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
+  regular: fontStack('Inter-Regular'),
+  semiBold: fontStack('Inter-SemiBold'),
+  bold: fontStack('Inter-Bold'),
 } as const;
 
 function face(fontFamily: string, size: number, lineHeight: number) {

@@ -12,8 +12,11 @@ import {layout} from '../styles/layout';
 import {colors, space} from '../styles/theme';
 import {ScreenDefaults} from './ScreenDefaults';
 import {TopBar, type TopBarProps} from './TopBar';
+import {usePageTitle} from './usePageTitle';
 
 export interface ScreenProps extends TopBarProps {
+  /** Names the browser's tab when the bar shows no title. */
+  pageTitle?: string;
   banner?: ReactNode;
   /** Stays in view above the content. */
   header?: ReactNode;
@@ -28,6 +31,7 @@ export interface ScreenProps extends TopBarProps {
 }
 
 export function Screen({
+  pageTitle,
   banner,
   header,
   children,
@@ -41,7 +45,9 @@ export function Screen({
 }: ScreenProps) {
   const defaults = useContext(ScreenDefaults);
   const insets = useSafeAreaInsets();
-  const column = bar.wide ? layout.wideColumn : layout.column;
+  const wide = bar.wide ?? defaults.wide;
+  usePageTitle(pageTitle ?? bar.title);
+  const column = wide ? layout.wideColumn : layout.column;
   const clearOfEdges = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -50,7 +56,7 @@ export function Screen({
   return (
     <View style={[layout.fill, styles[ground], clearOfEdges]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <TopBar {...bar} onBack={bar.onBack ?? defaults.onBack} />
+        <TopBar {...bar} wide={wide} onBack={bar.onBack ?? defaults.onBack} />
         {defaults.banner}
         {banner}
         {header ? <View style={[column, styles.header]}>{header}</View> : null}

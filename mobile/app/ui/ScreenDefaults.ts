@@ -3,6 +3,7 @@ import {createContext, type ReactNode} from 'react';
 interface Defaults {
   onBack?: () => void;
   banner?: ReactNode;
+  wide?: boolean;
   /** The tab bar already keeps clear of the home bar. */
   hasTabBar?: boolean;
 }

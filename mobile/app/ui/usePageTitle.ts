@@ -1,0 +1,2 @@
+/** Names the browser's tab; a phone has none. */
+export function usePageTitle(_title: string | undefined) {}
