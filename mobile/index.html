@@ -20,6 +20,8 @@
         <div></div>
       </div>
     </div>
-    <noscript>Activez JavaScript pour ouvrir l’application du village.</noscript>
+    <noscript
+      >Activez JavaScript pour ouvrir l’application du village.</noscript
+    >
   </body>
 </html>

@@ -17,8 +17,6 @@ export function MaterialDesignIcons({name, size = 24, color}: Props) {
       aria-hidden
       data-glyph={glyphs[name]}
       style={{
-        display: 'inline-block',
-        flex: 'none',
         width: size,
         height: size,
         font: `${size}px/1 ${FAMILY}`,

@@ -49,6 +49,11 @@ textarea {
   scroll-margin-block: 4rem;
 }
 
+[data-glyph] {
+  display: inline-block;
+  flex: none;
+}
+
 /* Generated content keeps icons out of copied text. */
 [data-glyph]::before {
   content: attr(data-glyph);

@@ -24,7 +24,10 @@ function quotedNames(folder: string): string[] {
 export function iconFont(folders: string[]): Plugin {
   return {
     name: 'icon-font',
-    resolveId: {filter: {id: /^virtual:icon-font$/}, handler: () => `\0${MODULE}`},
+    resolveId: {
+      filter: {id: /^virtual:icon-font$/},
+      handler: () => `\0${MODULE}`,
+    },
     load: {
       filter: {id: /virtual:icon-font$/},
       async handler() {
