@@ -26,7 +26,7 @@ function pageHeaders({sentryDsn}: Settings): Record<string, string> {
     // react-native-web writes its styles at run time.
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data: blob:",
-    `connect-src 'self' blob: ${sentryDsn ? new URL(sentryDsn).origin : ''}`,
+    `connect-src 'self' data: blob: ${sentryDsn ? new URL(sentryDsn).origin : ''}`,
     "object-src 'none'",
     "base-uri 'none'",
     "frame-ancestors 'none'",
