@@ -74,7 +74,9 @@ beforeAll(() =>
 afterAll(() => rmSync(scratch, {recursive: true}));
 
 test('Expo finds no duplicate or conflicting native module', async () => {
-  expect(await tool('expo-modules-autolinking', 'verify')).toMatch(/Everything is fine/);
+  expect(await tool('expo-modules-autolinking', 'verify')).toMatch(
+    /Everything is fine/,
+  );
 });
 
 test('React Native finds both projects', async () => {
