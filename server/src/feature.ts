@@ -3,6 +3,7 @@ import type {Command} from 'commander';
 import type {Context} from './context';
 import type {Db, Trx} from './db/tables';
 import type {Api} from './http/api';
+import type {ItemKind} from './items';
 import type {VillageRecord} from './villages/lookup';
 
 export interface Job {
@@ -26,6 +27,8 @@ export interface Feature {
   jobs?: Job[];
   /** How much waits for the operator, by the name of the console's queue. */
   queues?: Record<string, (db: Db, village: string) => Promise<number>>;
+  /** What can be reported and hidden, by the `itemType` that the API names. */
+  items?: Record<string, ItemKind>;
   /** By the second segment of a link: `directory` for `/<slug>/directory/<id>`. */
   previews?: Record<
     string,

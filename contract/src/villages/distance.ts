@@ -16,3 +16,8 @@ export function distanceKm(from: Position, to: Position): number {
       Math.sin(radians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** The distance as lists show it, to 100 m. */
+export function roundedKm(from: Position, to: Position): number {
+  return Math.round(distanceKm(from, to) * 10) / 10;
+}

@@ -11,6 +11,7 @@ import {wholePage} from '../db/paging';
 import {writeVillage} from '../db/write';
 import type {Api} from '../http/api';
 import {notFound} from '../http/refusals';
+import {excludedIds} from '../network/excluded';
 import {deleteEntry, restorableSince, restoreEntry} from './bin';
 import {Directories} from './directories';
 import {createEntry, editEntry} from './editing';
@@ -28,8 +29,18 @@ export function entryRoutes(api: Api, {db}: Context): void {
       sharedBy: 'everyone',
       query: entryQuerySchema,
     },
-    async ({villagesIn, query}) =>
-      wholePage(await directories.search(await villagesIn(query.scope), query)),
+    async ({village, villagesIn, query}) => {
+      const matches = await directories.search(
+        await villagesIn(query.scope),
+        query,
+      );
+      const exclusions =
+        query.scope === 'nearby'
+          ? await excludedIds(db, village.slug).execute()
+          : [];
+      const excluded = new Set(exclusions.map(({itemId}) => itemId));
+      return wholePage(matches.filter(entry => !excluded.has(entry.id)));
+    },
   );
 
   api.route(

@@ -9,7 +9,7 @@ import {writeVillage} from '../db/write';
 import {features} from '../features';
 import type {Api} from '../http/api';
 import {attachPhoto} from '../photos/store';
-import {foldName, toSummary, toVillage} from './store';
+import {foldName, toSummary, toVillage, villagesMatching} from './store';
 
 export function villageRoutes(api: Api, {db}: Context): void {
   api.route(
@@ -20,23 +20,11 @@ export function villageRoutes(api: Api, {db}: Context): void {
       query: villageQuerySchema,
     },
     async ({query}) => {
-      // Folding leaves letters, digits and spaces only, so no wildcard gets through.
-      const wanted = foldName(query.q ?? '');
       const matching = db
         .selectFrom(
-          db
-            .selectFrom('villages')
-            .selectAll()
-            .select('slug as id')
-            .as('villages'),
+          villagesMatching(db, query.q).select('slug as id').as('matching'),
         )
-        .selectAll()
-        .where(eb =>
-          eb.or([
-            eb('foldedName', 'like', `%${wanted}%`),
-            eb('postcode', 'like', `${wanted}%`),
-          ]),
-        );
+        .selectAll();
       const page = await pageOf(matching, {
         by: 'foldedName',
         direction: 'asc',

@@ -1,5 +1,5 @@
 import {wordsOf} from '@village/contract/text/fold';
-import {distanceKm} from '@village/contract/villages/distance';
+import {roundedKm} from '@village/contract/villages/distance';
 import type {
   NewVillage,
   Village,
@@ -47,6 +47,22 @@ export function foldName(name: string): string {
   return wordsOf(name)
     .map(word => word.replace(/^st(e?)$/, 'saint$1'))
     .join(' ');
+}
+
+/** By part of the name or the start of the postcode. */
+export function villagesMatching(db: Db, typed = '') {
+  // Folding leaves letters, digits and spaces only, so no wildcard gets through.
+  const wanted = foldName(typed);
+  return db
+    .selectFrom('villages')
+    .selectAll()
+    .where(eb =>
+      eb('foldedName', 'like', `%${wanted}%`).or(
+        'postcode',
+        'like',
+        `${wanted}%`,
+      ),
+    );
 }
 
 export async function createVillage(
@@ -112,7 +128,7 @@ export function toVillage(
     neighbours: neighbours.map(other => ({
       ...toSummary(other),
       clock: other.clock,
-      distanceKm: Math.round(distanceKm(row, other) * 10) / 10,
+      distanceKm: roundedKm(row, other),
     })),
   };
 }

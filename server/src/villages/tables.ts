@@ -16,6 +16,11 @@ declare module '../db/tables' {
   interface Tables {
     villages: VillageRow;
     /** One village's consent. Two are neighbours while each has a row for the other. */
-    villageLinks: {village: string; other: string; createdAt: Instant};
+    villageLinks: {
+      village: string;
+      other: string; /** When the other village turned it down, or ended the link. */
+      declinedAt: Instant | null;
+      createdAt: Instant;
+    };
   }
 }

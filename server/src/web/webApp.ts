@@ -5,12 +5,12 @@ import staticFiles from '@fastify/static';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 
 import type {Context} from '../context';
-import {features} from '../features';
 import {notFound} from '../http/refusals';
 import {FileReply, makeReady, sendReady} from '../http/replies';
 import type {Settings} from '../settings';
 import {requireVillage} from '../villages/store';
 import {headOf, manifestOf} from './head';
+import {describePath} from './previews';
 
 /** The site's address as this visitor reaches it. Never for an e-mail or a shared reply. */
 export function originOf(
@@ -35,20 +35,6 @@ function pageHeaders({sentryDsn}: Settings): Record<string, string> {
     'content-security-policy': policy.join('; '),
     'referrer-policy': 'same-origin',
   };
-}
-
-async function describePath(context: Context, path: string) {
-  const [, slug, section = '', id] =
-    /^\/([\w-]+)(?:\/([\w-]+)\/([\w-]+))?/.exec(path) ?? [];
-  const village = slug ? await context.villages.find(slug) : undefined;
-  const previews = new Map(
-    features.flatMap(feature => Object.entries(feature.previews ?? {})),
-  );
-  const preview =
-    village && id
-      ? await previews.get(section)?.(context, village, id)
-      : undefined;
-  return {village, preview};
 }
 
 /** Serves the browser build: its files, and its page for every link of the app. */

@@ -53,6 +53,7 @@ async function villages(db: Schema): Promise<void> {
     .createTable('villageLinks')
     .addColumn('village', 'text', belongsTo('villages.slug'))
     .addColumn('other', 'text', belongsTo('villages.slug'))
+    .addColumn('declinedAt', 'text')
     .addColumn('createdAt', 'text', required)
     .addPrimaryKeyConstraint('villageLinks_pk', ['village', 'other'])
     .execute();
