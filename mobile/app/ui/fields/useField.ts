@@ -1,0 +1,28 @@
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+
+import type {FrameProps} from './FieldFrame';
+
+export interface FieldProps<
+  Values extends FieldValues,
+  Output = Values,
+> extends Omit<FrameProps, 'error'> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  disabled?: boolean;
+}
+
+/** Binds an input to its form; `ref` lets the form focus the first refused field. */
+export function useField<Values extends FieldValues, Output>(
+  control: Control<Values, unknown, Output>,
+  name: FieldPath<Values>,
+) {
+  const {field, fieldState} = useController({control, name});
+  const {onChange, onBlur, ref} = field;
+  const value: unknown = field.value ?? null;
+  return {value, onChange, onBlur, ref, error: fieldState.error?.message};
+}
