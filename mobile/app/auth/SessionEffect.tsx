@@ -1,0 +1,23 @@
+import {useEffect, useRef} from 'react';
+
+import {useAppSelector} from '../redux/store';
+import {openSignIn} from './openSignIn';
+import {useFreshUser} from './useFreshUser';
+
+/** Keeps the user up to date, and asks for the password when the session ends. */
+export function SessionEffect() {
+  const user = useFreshUser();
+  const hasExpired = useAppSelector(
+    ({account}) => !account.user && account.ownerId !== null,
+  );
+  const wasSignedIn = useRef(false);
+
+  useEffect(() => {
+    if (hasExpired && wasSignedIn.current) {
+      openSignIn('SignIn');
+    }
+    wasSignedIn.current = user !== null;
+  }, [hasExpired, user]);
+
+  return null;
+}

@@ -1,0 +1,75 @@
+import {nanoid} from '@reduxjs/toolkit';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import type {FieldValues, UseFormReturn} from 'react-hook-form';
+
+import {
+  definePreference,
+  readPreference,
+  writePreference,
+} from '../preferences';
+import {useSlug} from '../useSlug';
+
+interface Saved<Values> {
+  values: Values;
+  requestId: string;
+}
+
+export interface Draft {
+  /** The form opened with what was typed on an earlier visit. */
+  isRestored: boolean;
+  /** The same for every try at sending, even after the app was closed. */
+  requestId(): string;
+  discard(): void;
+}
+
+/** Keeps a form's values on the device as they are typed, if it has a name. */
+export function useDraft<Values extends FieldValues>(
+  {getValues, reset, subscribe}: UseFormReturn<Values>,
+  name: string | undefined,
+): Draft {
+  const slug = useSlug();
+  const requestId = useRef(nanoid());
+  const [isRestored, setIsRestored] = useState(false);
+  const shelf = useMemo(
+    () =>
+      name &&
+      definePreference<Saved<Values> | null>(`draft/${slug}/${name}`, null, {
+        personal: true,
+      }),
+    [name, slug],
+  );
+
+  useEffect(() => {
+    if (!shelf) {
+      return;
+    }
+    const saved = readPreference(shelf);
+    if (saved) {
+      requestId.current = saved.requestId;
+      reset({...getValues(), ...saved.values}, {keepDefaultValues: true});
+      setIsRestored(true);
+    }
+    return subscribe({
+      formState: {values: true},
+      callback: ({name: changed, values}) => {
+        if (changed) {
+          // A copy, as the store freezes what the form goes on changing.
+          const copy: Values = JSON.parse(JSON.stringify(values));
+          writePreference(shelf, {values: copy, requestId: requestId.current});
+        }
+      },
+    });
+  }, [getValues, reset, shelf, subscribe]);
+
+  return {
+    isRestored,
+    requestId: () => requestId.current,
+    discard() {
+      requestId.current = nanoid();
+      setIsRestored(false);
+      if (shelf) {
+        writePreference(shelf, null);
+      }
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import {FailureState} from '../common/FailureState';
+import {useIsOffline} from '../common/useIsOffline';
+import {ownError} from '../services/api/ApiError';
+import {Screen} from '../ui/Screen';
+
+export function BrokenScreen({onRetry}: {onRetry(): void}) {
+  // Offline, the cause is a screen whose code the browser has not fetched yet.
+  const error = ownError(useIsOffline() ? 'unreachable' : 'unexpected');
+  return (
+    <Screen scroll>
+      <FailureState error={error} onRetry={onRetry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import {Screen} from '../ui/Screen';
+import {SkeletonList} from '../ui/SkeletonList';
+
+export function LoadingScreen() {
+  return (
+    <Screen scroll>
+      <SkeletonList />
+    </Screen>
+  );
+}

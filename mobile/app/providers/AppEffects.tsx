@@ -1,0 +1,8 @@
+import {features} from '../navigation/features';
+import {useConnectionWatch} from './useConnectionWatch';
+
+/** What runs for as long as the app does, whichever screen is open. */
+export function AppEffects() {
+  useConnectionWatch();
+  return features.map(({Effect}, index) => Effect && <Effect key={index} />);
+}
