@@ -1,15 +1,13 @@
 import {useEffect, useRef} from 'react';
 
-import {useAppSelector} from '../redux/store';
 import {openSignIn} from './openSignIn';
 import {useFreshUser} from './useFreshUser';
+import {useHasExpired} from './useHasExpired';
 
 /** Keeps the user up to date, and asks for the password when the session ends. */
 export function SessionEffect() {
   const user = useFreshUser();
-  const hasExpired = useAppSelector(
-    ({account}) => !account.user && account.ownerId !== null,
-  );
+  const hasExpired = useHasExpired();
   const wasSignedIn = useRef(false);
 
   useEffect(() => {

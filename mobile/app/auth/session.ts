@@ -1,8 +1,8 @@
-import type {User} from '@village/contract/accounts/user';
+import type {Session, User} from '@village/contract/accounts/user';
 
 import {store} from '../redux/store';
 import {callApi} from '../services/api/callApi';
-import {releaseTokens} from '../services/api/sessionTokens';
+import {keepSession, releaseTokens} from '../services/api/sessionTokens';
 import {leaveAccount} from './account';
 
 type Task = () => Promise<unknown>;
@@ -17,6 +17,17 @@ export function currentUser(): User | null {
 export function beforeSignOut(task: Task): () => void {
   partingTasks.add(task);
   return () => partingTasks.delete(task);
+}
+
+/** Signs in with the reply of a quiet call that opens a session. */
+export async function signInWith(call: Promise<Session>): Promise<void> {
+  await keepSession(await call);
+}
+
+export async function deleteAccount(body: {password: string}): Promise<void> {
+  await callApi('DELETE /me', {body, quiet: true});
+  await releaseTokens();
+  leaveAccount();
 }
 
 /** Works offline too; the server is told when it can be reached. */

@@ -14,8 +14,8 @@ export const useFormTexts = defineTexts('forms', {
     en: 'Your draft has been restored.',
   },
   startOver: {fr: 'Tout effacer', en: 'Start over'},
-  camera: {fr: 'Prendre une photo', en: 'Take a photo'},
-  gallery: {fr: 'Choisir une photo', en: 'Choose a photo'},
+  camera: {fr: 'Appareil photo', en: 'Camera'},
+  gallery: {fr: 'Galerie', en: 'Gallery'},
   photoLimit: {fr: '{{max}} photos au plus.', en: 'Up to {{max}} photos.'},
   photo: {fr: 'Photo {{number}}', en: 'Photo {{number}}'},
   removePhoto: {

@@ -9,6 +9,7 @@ interface Props {
   title?: string;
   /** Handed to the screen of every row. */
   params?: Record<string, string>;
+  only?(entry: MenuEntry): boolean;
 }
 
 function isOffered({screen, place}: MenuEntry, standing: Standing): boolean {
@@ -26,11 +27,11 @@ function isOffered({screen, place}: MenuEntry, standing: Standing): boolean {
 }
 
 /** The rows that the features have registered for a menu. */
-export function MenuRows({place, title, params}: Props) {
+export function MenuRows({place, title, params, only = () => true}: Props) {
   const standing = useRole();
-  const entries = menuOf(place).filter(entry => isOffered(entry, standing));
+  const entries = menuOf(place).filter(entry => only(entry) && isOffered(entry, standing));
 
-  return entries.length === 0 ? null : (
+  return (
     <RowGroup title={title}>
       {entries.map(entry => (
         <MenuRow key={entry.label.en} entry={entry} params={params} />

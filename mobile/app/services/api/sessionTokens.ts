@@ -78,6 +78,7 @@ async function latestRefreshToken(): Promise<string | undefined> {
 }
 
 async function renewOrExpire(renew: Renew): Promise<string | null> {
+  const before = held;
   const refreshToken = await latestRefreshToken();
   try {
     if (refreshToken) {
@@ -90,6 +91,10 @@ async function renewOrExpire(renew: Renew): Promise<string | null> {
     if (toApiError(error).status !== 401) {
       throw error;
     }
+  }
+  // A change of password refuses the old tokens while it brings new ones.
+  if (held !== before) {
+    return (await held)?.accessToken ?? null;
   }
   held = Promise.resolve(null);
   await clearTokens();

@@ -1,0 +1,33 @@
+import type {Page} from '@playwright/test';
+
+import type {Person} from './api';
+
+/** Leaves in the browser what signing in would, before the app starts. */
+export async function signInDevice(page: Page, origin: string, person: Person) {
+  const {accessToken, refreshToken, user} = person;
+  await page.goto(`${origin}/api/v1/health`);
+  await page.evaluate(stored => Object.assign(localStorage, stored) && null, {
+    'village.tokens': JSON.stringify({accessToken, refreshToken}),
+    'v1/preference/account': JSON.stringify({user, ownerId: user.id}),
+  });
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', {name, exact: true}).click();
+}
+
+export function press(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', {name, exact: true}).click();
+}
+
+/** A text field of the screen on top, by the start of its label. */
+export function field(page: Page, label: string) {
+  return page
+    .getByLabel(new RegExp(`^${label}`))
+    .and(page.locator('input:visible, textarea:visible'));
+}
+
+/** A text of the screen on top: those beneath it stay in the page, hidden. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({visible: true});
+}

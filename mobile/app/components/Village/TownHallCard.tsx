@@ -1,0 +1,37 @@
+import {formatPhone} from '@village/contract/validation/phone';
+import type {Village} from '@village/contract/villages/village';
+
+import {useVillageTexts} from '../../locales/village';
+import {openWebPage} from '../../services/device/browser';
+import {callNumber} from '../../services/device/dialer';
+import {writeEmail} from '../../services/device/mail';
+import {openMapApp} from '../../services/device/mapApp';
+import {Card} from '../../ui/Card';
+import {LabelValue} from '../../ui/LabelValue';
+import {Text} from '../../ui/Text';
+
+export function TownHallCard({village}: {village: Village}) {
+  const t = useVillageTexts();
+  const {
+    townHallAddress: address,
+    townHallPhone: phone,
+    townHallEmail: email,
+    townHallWebsite: website,
+    townHallHours: hours,
+  } = village;
+  const showOnMap = () =>
+    openMapApp({label: t('townHall'), address: `${address}, ${village.name}`});
+
+  return (
+    <Card variant="detail">
+      {address ? <LabelValue label={t('address')} value={address} onPress={showOnMap} /> : null}
+      {phone ? <LabelValue label={t('phone')} value={formatPhone(phone)} onPress={() => callNumber(phone)} /> : null}
+      {email ? <LabelValue label={t('email')} value={email} onPress={() => writeEmail(email)} /> : null}
+      {website ? <LabelValue label={t('website')} value={website} onPress={() => openWebPage(website)} /> : null}
+      {hours ? <LabelValue label={t('hours')} value={hours} /> : null}
+      {![address, phone, email, website, hours].some(Boolean) && (
+        <Text tone="muted">{t('noDetails')}</Text>
+      )}
+    </Card>
+  );
+}
