@@ -83,7 +83,14 @@ export class TestApi {
   } = {}): Promise<TestVillage> {
     const slug = unique('village');
     const body = {email: newEmail(), password: PASSWORD};
-    await this.cli('create', slug, `--name=${name}`, `--insee=${insee}`, `--lat=${lat}`, `--lng=${lng}`);
+    await this.cli(
+      'create',
+      slug,
+      `--name=${name}`,
+      `--insee=${insee}`,
+      `--lat=${lat}`,
+      `--lng=${lng}`,
+    );
     await this.server.cli(['operator', slug, body.email], `${PASSWORD}\n`);
     const session = await this.call('POST /auth/sign-in', {body});
     const {displayName} = session.user;
@@ -94,7 +101,12 @@ export class TestApi {
     return this.call('POST /villages/:slug/entries', {
       as: operator,
       params: {slug},
-      body: {kind: 'merchant', name: 'Boulangerie du Moulin', category: 'Boulangerie', ...entry},
+      body: {
+        kind: 'merchant',
+        name: 'Boulangerie du Moulin',
+        category: 'Boulangerie',
+        ...entry,
+      },
     });
   }
 }

@@ -24,7 +24,12 @@ interface Fixtures {
   pageErrors: Error[];
 }
 
-async function visit(page: Page, server: Server, path: string, {as, village}: Visit) {
+async function visit(
+  page: Page,
+  server: Server,
+  path: string,
+  {as, village}: Visit,
+) {
   if (as) {
     await signInDevice(page, server.url, as);
   }
@@ -33,7 +38,7 @@ async function visit(page: Page, server: Server, path: string, {as, village}: Vi
 
 export const test = base.extend<Fixtures, {server: Server}>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern.
+     
     async ({}, use) => {
       const server = await startServer();
       await use(server);
@@ -59,7 +64,9 @@ export const test = base.extend<Fixtures, {server: Server}>({
   ],
 
   open: ({page, server, village}, use) =>
-    use((path = '', options) => visit(page, server, path, {village, ...options})),
+    use((path = '', options) =>
+      visit(page, server, path, {village, ...options}),
+    ),
 
   openAs: async ({browser, server, village, pageErrors}, use) => {
     const pages: Page[] = [];

@@ -42,7 +42,9 @@ export async function startServer(): Promise<Server> {
     url: new URL(setupLink).origin,
     setupLink,
     async cli(args, input) {
-      const run = promisify(execFile)(process.execPath, [PROGRAM, ...args], {env});
+      const run = promisify(execFile)(process.execPath, [PROGRAM, ...args], {
+        env,
+      });
       run.child.stdin?.end(input);
       return (await run).stdout;
     },

@@ -18,7 +18,10 @@ function isOffered({screen, place}: MenuEntry, standing: Standing): boolean {
       return standing.isOperator;
     case 'publisher':
       // An operator has the console, and no entry of their own to be led to.
-      return standing.isPublisher || (standing.isOperator && (place === 'console' || place === 'publisher'));
+      return (
+        standing.isPublisher ||
+        (standing.isOperator && (place === 'console' || place === 'publisher'))
+      );
     case 'user':
       return standing.role !== 'guest';
     default:
@@ -29,7 +32,9 @@ function isOffered({screen, place}: MenuEntry, standing: Standing): boolean {
 /** The rows that the features have registered for a menu. */
 export function MenuRows({place, title, params, only = () => true}: Props) {
   const standing = useRole();
-  const entries = menuOf(place).filter(entry => only(entry) && isOffered(entry, standing));
+  const entries = menuOf(place).filter(
+    entry => only(entry) && isOffered(entry, standing),
+  );
 
   return (
     <RowGroup title={title}>

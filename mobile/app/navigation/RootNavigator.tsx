@@ -1,6 +1,6 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer, type NavigationState} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, useState} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 
 import {colors} from '../styles/theme';
 import {actionTo, linking, stateAt} from './links';
@@ -17,6 +17,10 @@ const theme = {
   ...DefaultTheme,
   colors: {...DefaultTheme.colors, background: colors.ground},
 };
+
+const withBottomRoute = (stack: {state: NavigationState; children: ReactNode}) => (
+  <BottomRouteContext value={stack.state.routes[0]?.key}>{stack.children}</BottomRouteContext>
+);
 
 function startOpeningPaths() {
   setPathOpener(path => navigationRef.dispatch(actionTo(stateAt(path))));
@@ -37,11 +41,7 @@ export function RootNavigator() {
       <Stack.Navigator
         initialRouteName={base.name}
         screenOptions={{headerShown: false}}
-        layout={({state, children}) => (
-          <BottomRouteContext value={state.routes[0]?.key}>
-            {children}
-          </BottomRouteContext>
-        )}>
+        layout={withBottomRoute}>
         <Stack.Screen
           name={TABS}
           component={VillageTabs}

@@ -8,7 +8,11 @@ import {useRead} from '../services/api/useRead';
 import {ScreenDefaults} from '../ui/ScreenDefaults';
 import type {ScreenSpec} from './feature';
 import {OfflineBanner} from './OfflineBanner';
-import {BottomRouteContext, PlaceContext, VillageContext} from './ScreenContext';
+import {
+  BottomRouteContext,
+  PlaceContext,
+  VillageContext,
+} from './ScreenContext';
 import {useGo} from './useGo';
 import {VisitBar} from './VisitBar';
 

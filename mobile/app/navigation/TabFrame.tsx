@@ -21,7 +21,12 @@ export function TabFrame({screen, slug, params, routeKey}: Props) {
 
   return (
     <View style={isHidden ? styles.hidden : layout.fill}>
-      <ScreenFrame screen={screen} params={withSlug} routeKey={routeKey} isTab />
+      <ScreenFrame
+        screen={screen}
+        params={withSlug}
+        routeKey={routeKey}
+        isTab
+      />
     </View>
   );
 }

@@ -23,4 +23,28 @@ import {upkeep} from '../components/Upkeep/screens';
 import {village} from '../components/Village/screens';
 import type {Feature} from './feature';
 
-export const features: Feature[] = [ account, agenda, announcements, classifieds, clubs, operatorConsole, deals, directory, home, importing, legal, lostFound, messages, moderation, network, noticeboard, notifications, numbers, polls, posts, setup, upkeep, village,];
+export const features: Feature[] = [
+  account,
+  agenda,
+  announcements,
+  classifieds,
+  clubs,
+  operatorConsole,
+  deals,
+  directory,
+  home,
+  importing,
+  legal,
+  lostFound,
+  messages,
+  moderation,
+  network,
+  noticeboard,
+  notifications,
+  numbers,
+  polls,
+  posts,
+  setup,
+  upkeep,
+  village,
+];

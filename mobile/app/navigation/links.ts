@@ -36,7 +36,7 @@ const config = {
   },
 };
 
-const slugOf = (route: {params?: RouteParams}) => route.params?.slug;
+const slugOf = ({params}: {params?: object}) => (params as RouteParams | undefined)?.slug;
 
 /** The screen that a path names, over the home village's tabs as a way back. */
 export function stateAt(path: string): State {

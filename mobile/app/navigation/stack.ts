@@ -10,6 +10,8 @@ import {homeSlug} from '../common/homeVillage';
 export type RouteParams = {slug?: string; [name: string]: unknown};
 export type StackParams = Record<string, RouteParams | undefined>;
 
+interface StackRoute {name: string; params?: RouteParams}
+
 /** The stack's screen that holds a village's five tabs. */
 export const TABS = 'Village';
 /** Where the app opens when it has no home village yet. */
@@ -17,8 +19,9 @@ export const START = 'Start';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
-export function stackRoutes(): {name: string; params?: RouteParams}[] {
-  return navigationRef.isReady() ? navigationRef.getRootState().routes : [];
+export function stackRoutes(): StackRoute[] {
+  const state = navigationRef.isReady() && navigationRef.getRootState();
+  return state ? (state.routes as StackRoute[]) : [];
 }
 
 /** The village of the topmost screen that has one. */

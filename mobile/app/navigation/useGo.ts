@@ -44,7 +44,7 @@ export function useGo(): Go {
       dispatch({
         ...action,
         source: routeKey,
-        target: navigationRef.getRootState().key,
+        target: navigationRef.getRootState()?.key,
       });
     return {
       push: (name, ...[params]) => dispatch(pushOnce(name, withSlug(params))),

@@ -11,5 +11,8 @@ export function useOldestSavedAt() {
   }, []);
 
   const dates = notes.map(note => note.savedAt);
-  return [dates.length > 0 ? Math.min(...dates) : undefined, noteSavedAt] as const;
+  return [
+    dates.length > 0 ? Math.min(...dates) : undefined,
+    noteSavedAt,
+  ] as const;
 }

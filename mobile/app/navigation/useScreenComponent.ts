@@ -2,7 +2,7 @@ import {useEffect, useReducer, useState, type ComponentType} from 'react';
 
 import type {ScreenSpec} from './feature';
 
-const loaded = new Map<ScreenSpec, ComponentType>();
+const loaded = new Map<ScreenSpec, ComponentType<object>>();
 
 export async function loadScreen(screen: ScreenSpec): Promise<void> {
   loaded.set(screen, await screen.load());

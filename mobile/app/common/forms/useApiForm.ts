@@ -116,7 +116,9 @@ export function useApiForm<Values extends FieldValues, Body, Reply>(
     setIsSending(true);
     try {
       if (await settleUploads(form.control)) {
-        await form.handleSubmit(sendValues, () => sendValues(form.getValues()))();
+        await form.handleSubmit(sendValues, () =>
+          sendValues(form.getValues()),
+        )();
       } else {
         showToast(useFormTexts.t('uploadFailed'), {tone: 'danger'});
       }

@@ -23,10 +23,28 @@ export function AccountSettings() {
 
   return (
     <RowGroup title={t('settings')}>
-      <Row icon="account-edit-outline" title={t('changeName')} onPress={() => go.push('ChangeName')} />
-      <Row icon="lock-outline" title={t('changePassword')} onPress={() => go.push('ChangePassword')} />
-      <Row icon="logout" title={t('signOut')} trailingIcon={null} onPress={askToSignOut} />
-      <Row icon="delete-outline" tone="danger" title={t('deleteAccount')} onPress={() => go.push('DeleteAccount')} />
+      <Row
+        icon="account-edit-outline"
+        title={t('changeName')}
+        onPress={() => go.push('ChangeName')}
+      />
+      <Row
+        icon="lock-outline"
+        title={t('changePassword')}
+        onPress={() => go.push('ChangePassword')}
+      />
+      <Row
+        icon="logout"
+        title={t('signOut')}
+        trailingIcon={null}
+        onPress={askToSignOut}
+      />
+      <Row
+        icon="delete-outline"
+        tone="danger"
+        title={t('deleteAccount')}
+        onPress={() => go.push('DeleteAccount')}
+      />
     </RowGroup>
   );
 }

@@ -22,7 +22,14 @@ export function ChangeNameScreen() {
 
   return (
     <FormScreen form={form} title={t('changeName')}>
-      <TextField control={form.control} name="displayName" kind="name" label={t('name')} hint={t('nameHint')} onSubmit={form.send} />
+      <TextField
+        control={form.control}
+        name="displayName"
+        kind="name"
+        label={t('name')}
+        hint={t('nameHint')}
+        onSubmit={form.send}
+      />
     </FormScreen>
   );
 }

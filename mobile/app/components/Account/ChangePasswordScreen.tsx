@@ -17,7 +17,8 @@ export function ChangePasswordScreen() {
   const form = useApiForm({
     schema: newPasswordSchema,
     defaultValues: {password: '', newPassword: ''},
-    submit: body => signInWith(callApi('PUT /me/password', {body, quiet: true})),
+    submit: body =>
+      signInWith(callApi('PUT /me/password', {body, quiet: true})),
     onDone() {
       showToast(t('passwordChanged'), {tone: 'success'});
       go.back();
@@ -25,9 +26,21 @@ export function ChangePasswordScreen() {
   });
 
   return (
-    <FormScreen form={form} title={t('changePassword')} askBeforeLeaving={false}>
-      <TextField control={form.control} name="password" kind="password" label={t('currentPassword')} />
-      <NewPasswordField control={form.control} name="newPassword" label={t('newPassword')} />
+    <FormScreen
+      form={form}
+      title={t('changePassword')}
+      askBeforeLeaving={false}>
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('currentPassword')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('newPassword')}
+      />
       <Text variant="secondary">{t('otherDevices')}</Text>
     </FormScreen>
   );

@@ -29,8 +29,17 @@ export function DeleteAccountScreen() {
       submitLabel={t('deleteSubmit')}
       submitVariant="danger"
       askBeforeLeaving={false}>
-      <Notice tone="danger" title={t('deleteTitle')} message={t('deleteMessage')} />
-      <TextField control={form.control} name="password" kind="password" label={t('password')} />
+      <Notice
+        tone="danger"
+        title={t('deleteTitle')}
+        message={t('deleteMessage')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('password')}
+      />
     </FormScreen>
   );
 }

@@ -42,7 +42,13 @@ export function ForgottenPasswordScreen() {
       askBeforeLeaving={false}
       after={byEmail !== undefined && answer}>
       <Text>{t('forgottenIntro')}</Text>
-      <TextField control={form.control} name="email" kind="email" label={t('email')} onSubmit={form.send} />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('email')}
+        onSubmit={form.send}
+      />
     </FormScreen>
   );
 }

@@ -11,7 +11,9 @@ import {showToast} from '../../ui/showToast';
 import {NewPasswordField} from './NewPasswordField';
 
 /** A link cut short has no token, and the server says so like any bad one. */
-export function ResetPasswordScreen({token = '-'}: ScreenProps<'ResetPassword'>) {
+export function ResetPasswordScreen({
+  token = '-',
+}: ScreenProps<'ResetPassword'>) {
   const t = useAccountTexts();
   const go = useGo();
   const form = useApiForm({
@@ -26,8 +28,15 @@ export function ResetPasswordScreen({token = '-'}: ScreenProps<'ResetPassword'>)
   });
 
   return (
-    <FormScreen form={form} title={t('changePassword')} askBeforeLeaving={false}>
-      <NewPasswordField control={form.control} name="password" label={t('newPassword')} />
+    <FormScreen
+      form={form}
+      title={t('changePassword')}
+      askBeforeLeaving={false}>
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        label={t('newPassword')}
+      />
     </FormScreen>
   );
 }

@@ -46,8 +46,20 @@ export function SignInScreen() {
         </>
       }>
       {hasExpired && <Notice message={t('expired')} />}
-      <TextField control={form.control} name="email" kind="email" label={t('email')} onSubmit={() => form.setFocus('password')} />
-      <TextField control={form.control} name="password" kind="password" label={t('password')} onSubmit={form.send} />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t('email')}
+        onSubmit={() => form.setFocus('password')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('password')}
+        onSubmit={form.send}
+      />
     </FormScreen>
   );
 }

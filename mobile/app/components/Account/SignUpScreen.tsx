@@ -42,9 +42,24 @@ export function SignUpScreen() {
           onPress={() => go.replace('SignIn')}
         />
       }>
-      <TextField control={control} name="displayName" kind="name" label={t('name')} hint={t('nameHint')} />
-      <TextField control={control} name="email" kind="email" label={t('email')} />
-      <NewPasswordField control={control} name="password" label={t('password')} />
+      <TextField
+        control={control}
+        name="displayName"
+        kind="name"
+        label={t('name')}
+        hint={t('nameHint')}
+      />
+      <TextField
+        control={control}
+        name="email"
+        kind="email"
+        label={t('email')}
+      />
+      <NewPasswordField
+        control={control}
+        name="password"
+        label={t('password')}
+      />
       <View>
         <Text variant="secondary">{t('acceptsTerms')}</Text>
         <TextLink

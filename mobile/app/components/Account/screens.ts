@@ -16,14 +16,47 @@ declare module '../../navigation/feature' {
 
 export const account: Feature = {
   screens: {
-    SignIn: {path: 'account/sign-in', load: () => import('./SignInScreen').then(m => m.SignInScreen)},
-    SignUp: {path: 'account/sign-up', load: () => import('./SignUpScreen').then(m => m.SignUpScreen)},
-    ForgottenPassword: {path: 'account/forgotten-password', load: () => import('./ForgottenPasswordScreen').then(m => m.ForgottenPasswordScreen)},
-    ResetPassword: {path: '/reset-password', load: () => import('./ResetPasswordScreen').then(m => m.ResetPasswordScreen)},
-    Account: {path: 'account', load: () => import('./AccountScreen').then(m => m.AccountScreen)},
-    ChangeName: {path: 'account/name', guard: 'user', load: () => import('./ChangeNameScreen').then(m => m.ChangeNameScreen)},
-    ChangePassword: {path: 'account/password', guard: 'user', load: () => import('./ChangePasswordScreen').then(m => m.ChangePasswordScreen)},
-    DeleteAccount: {path: 'account/delete', guard: 'user', load: () => import('./DeleteAccountScreen').then(m => m.DeleteAccountScreen)},
+    SignIn: {
+      path: 'account/sign-in',
+      load: () => import('./SignInScreen').then(m => m.SignInScreen),
+    },
+    SignUp: {
+      path: 'account/sign-up',
+      load: () => import('./SignUpScreen').then(m => m.SignUpScreen),
+    },
+    ForgottenPassword: {
+      path: 'account/forgotten-password',
+      load: () =>
+        import('./ForgottenPasswordScreen').then(
+          m => m.ForgottenPasswordScreen,
+        ),
+    },
+    ResetPassword: {
+      path: '/reset-password',
+      load: () =>
+        import('./ResetPasswordScreen').then(m => m.ResetPasswordScreen),
+    },
+    Account: {
+      path: 'account',
+      load: () => import('./AccountScreen').then(m => m.AccountScreen),
+    },
+    ChangeName: {
+      path: 'account/name',
+      guard: 'user',
+      load: () => import('./ChangeNameScreen').then(m => m.ChangeNameScreen),
+    },
+    ChangePassword: {
+      path: 'account/password',
+      guard: 'user',
+      load: () =>
+        import('./ChangePasswordScreen').then(m => m.ChangePasswordScreen),
+    },
+    DeleteAccount: {
+      path: 'account/delete',
+      guard: 'user',
+      load: () =>
+        import('./DeleteAccountScreen').then(m => m.DeleteAccountScreen),
+    },
   },
   Effect: SessionEffect,
 };

@@ -9,8 +9,16 @@ export function ConsoleScreen() {
 
   return (
     <Screen title={t('title')} ground="backdrop" scroll>
-      <MenuRows place="console" title={t('queues')} only={({queue}) => !!queue} />
-      <MenuRows place="console" title={t('tools', {village: village.name})} only={({queue}) => !queue} />
+      <MenuRows
+        place="console"
+        title={t('queues')}
+        only={({queue}) => !!queue}
+      />
+      <MenuRows
+        place="console"
+        title={t('tools', {village: village.name})}
+        only={({queue}) => !queue}
+      />
     </Screen>
   );
 }

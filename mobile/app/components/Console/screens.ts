@@ -12,7 +12,11 @@ const useWaitingCount = () =>
 
 export const operatorConsole: Feature = {
   screens: {
-    Console: {path: 'console', guard: 'operator', load: () => import('./ConsoleScreen').then(m => m.ConsoleScreen)},
+    Console: {
+      path: 'console',
+      guard: 'operator',
+      load: () => import('./ConsoleScreen').then(m => m.ConsoleScreen),
+    },
   },
   menu: [
     {

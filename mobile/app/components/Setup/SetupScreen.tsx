@@ -52,14 +52,51 @@ export function SetupScreen({token = '-'}: ScreenProps<'Setup'>) {
       <Text>{t('intro')}</Text>
       <Section title={t('village')} />
       <TextField control={control} name="village.name" label={t('name')} />
-      <TextField control={control} name="village.slug" kind="url" label={t('slug')} hint={slug && t('slugHint', {url: webUrl(`/${slug}`)})} />
-      <TextField control={control} name="village.postcode" kind="digits" label={t('postcode')} optional />
-      <TextField control={control} name="village.insee" kind="code" label={t('insee')} hint={t('inseeHint')} />
-      <TextField control={control} name="position" label={t('position')} hint={t('positionHint')} placeholder="47.7296, 0.5728" />
+      <TextField
+        control={control}
+        name="village.slug"
+        kind="url"
+        label={t('slug')}
+        hint={slug && t('slugHint', {url: webUrl(`/${slug}`)})}
+      />
+      <TextField
+        control={control}
+        name="village.postcode"
+        kind="digits"
+        label={t('postcode')}
+        optional
+      />
+      <TextField
+        control={control}
+        name="village.insee"
+        kind="code"
+        label={t('insee')}
+        hint={t('inseeHint')}
+      />
+      <TextField
+        control={control}
+        name="position"
+        label={t('position')}
+        hint={t('positionHint')}
+        placeholder="47.7296, 0.5728"
+      />
       <Section title={t('account')} />
-      <TextField control={control} name="operator.displayName" label={t('displayName')} />
-      <TextField control={control} name="operator.email" kind="email" label={account('email')} />
-      <NewPasswordField control={control} name="operator.password" label={account('password')} />
+      <TextField
+        control={control}
+        name="operator.displayName"
+        label={t('displayName')}
+      />
+      <TextField
+        control={control}
+        name="operator.email"
+        kind="email"
+        label={account('email')}
+      />
+      <NewPasswordField
+        control={control}
+        name="operator.password"
+        label={account('password')}
+      />
     </FormScreen>
   );
 }

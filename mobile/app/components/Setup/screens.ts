@@ -8,6 +8,9 @@ declare module '../../navigation/feature' {
 
 export const setup: Feature = {
   screens: {
-    Setup: {path: '/setup', load: () => import('./SetupScreen').then(m => m.SetupScreen)},
+    Setup: {
+      path: '/setup',
+      load: () => import('./SetupScreen').then(m => m.SetupScreen),
+    },
   },
 };

@@ -27,7 +27,7 @@ const position = Joi.string()
   )
   .strip();
 
-export const setupFormSchema = setupSchema.append<Setup>({position});
+export const setupFormSchema = setupSchema.append<Setup & {position?: string}>({position});
 
 export function toSetup(values: SetupValues) {
   // Unreadable coordinates are refused once, under `position`.

@@ -31,7 +31,11 @@ export function ChooseVillageScreen() {
     <Screen
       title={t('choose')}
       header={
-        <SearchField value={text} onChangeText={setText} placeholder={t('search')} />
+        <SearchField
+          value={text}
+          onChangeText={setText}
+          placeholder={t('search')}
+        />
       }>
       <ReadingList
         reading={villages}

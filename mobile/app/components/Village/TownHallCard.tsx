@@ -24,10 +24,30 @@ export function TownHallCard({village}: {village: Village}) {
 
   return (
     <Card variant="detail">
-      {address ? <LabelValue label={t('address')} value={address} onPress={showOnMap} /> : null}
-      {phone ? <LabelValue label={t('phone')} value={formatPhone(phone)} onPress={() => callNumber(phone)} /> : null}
-      {email ? <LabelValue label={t('email')} value={email} onPress={() => writeEmail(email)} /> : null}
-      {website ? <LabelValue label={t('website')} value={website} onPress={() => openWebPage(website)} /> : null}
+      {address ? (
+        <LabelValue label={t('address')} value={address} onPress={showOnMap} />
+      ) : null}
+      {phone ? (
+        <LabelValue
+          label={t('phone')}
+          value={formatPhone(phone)}
+          onPress={() => callNumber(phone)}
+        />
+      ) : null}
+      {email ? (
+        <LabelValue
+          label={t('email')}
+          value={email}
+          onPress={() => writeEmail(email)}
+        />
+      ) : null}
+      {website ? (
+        <LabelValue
+          label={t('website')}
+          value={website}
+          onPress={() => openWebPage(website)}
+        />
+      ) : null}
       {hours ? <LabelValue label={t('hours')} value={hours} /> : null}
       {![address, phone, email, website, hours].some(Boolean) && (
         <Text tone="muted">{t('noDetails')}</Text>

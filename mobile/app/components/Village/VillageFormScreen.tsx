@@ -32,14 +32,54 @@ export function VillageFormScreen() {
   return (
     <FormScreen form={form} title={t('formTitle')}>
       <TextField control={control} name="name" label={t('name')} />
-      <PictureField control={control} name="pictureUrl" label={t('picture')} optional />
-      <TextField control={control} name="welcome" label={t('welcome')} multiline optional />
+      <PictureField
+        control={control}
+        name="pictureUrl"
+        label={t('picture')}
+        optional
+      />
+      <TextField
+        control={control}
+        name="welcome"
+        label={t('welcome')}
+        multiline
+        optional
+      />
       <Section title={t('townHall')} />
-      <TextField control={control} name="townHallAddress" label={t('address')} optional />
-      <TextField control={control} name="townHallPhone" kind="phone" label={t('phone')} optional />
-      <TextField control={control} name="townHallEmail" kind="email" label={t('email')} optional />
-      <TextField control={control} name="townHallWebsite" kind="url" label={t('website')} optional />
-      <TextField control={control} name="townHallHours" label={t('hours')} multiline optional />
+      <TextField
+        control={control}
+        name="townHallAddress"
+        label={t('address')}
+        optional
+      />
+      <TextField
+        control={control}
+        name="townHallPhone"
+        kind="phone"
+        label={t('phone')}
+        optional
+      />
+      <TextField
+        control={control}
+        name="townHallEmail"
+        kind="email"
+        label={t('email')}
+        optional
+      />
+      <TextField
+        control={control}
+        name="townHallWebsite"
+        kind="url"
+        label={t('website')}
+        optional
+      />
+      <TextField
+        control={control}
+        name="townHallHours"
+        label={t('hours')}
+        multiline
+        optional
+      />
     </FormScreen>
   );
 }

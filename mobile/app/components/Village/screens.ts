@@ -11,13 +11,42 @@ declare module '../../navigation/feature' {
 
 export const village: Feature = {
   screens: {
-    Start: {path: '/', load: () => import('./StartScreen').then(m => m.StartScreen)},
-    ChooseVillage: {path: '/villages', load: () => import('./ChooseVillageScreen').then(m => m.ChooseVillageScreen)},
-    About: {path: 'about', load: () => import('./AboutScreen').then(m => m.AboutScreen)},
-    VillageForm: {path: 'console/village', guard: 'operator', load: () => import('./VillageFormScreen').then(m => m.VillageFormScreen)},
+    Start: {
+      path: '/',
+      load: () => import('./StartScreen').then(m => m.StartScreen),
+    },
+    ChooseVillage: {
+      path: '/villages',
+      load: () =>
+        import('./ChooseVillageScreen').then(m => m.ChooseVillageScreen),
+    },
+    About: {
+      path: 'about',
+      load: () => import('./AboutScreen').then(m => m.AboutScreen),
+    },
+    VillageForm: {
+      path: 'console/village',
+      guard: 'operator',
+      load: () => import('./VillageFormScreen').then(m => m.VillageFormScreen),
+    },
   },
   menu: [
-    {place: 'more', screen: 'About', icon: 'home-group', label: {fr: 'Le village et sa mairie', en: 'The village and its town hall'}, order: 50},
-    {place: 'console', screen: 'VillageForm', icon: 'home-group', label: {fr: 'Page du village', en: 'Village page'}, order: 50},
+    {
+      place: 'more',
+      screen: 'About',
+      icon: 'home-group',
+      label: {
+        fr: 'Le village et sa mairie',
+        en: 'The village and its town hall',
+      },
+      order: 50,
+    },
+    {
+      place: 'console',
+      screen: 'VillageForm',
+      icon: 'home-group',
+      label: {fr: 'Page du village', en: 'Village page'},
+      order: 50,
+    },
   ],
 };

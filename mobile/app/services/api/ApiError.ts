@@ -52,5 +52,7 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError(status, data as ErrorBody);
   }
   // Without our error body, it is a proxy that answers in the server's place.
-  return ownError(GATEWAY_FAULTS.includes(status) ? 'unreachable' : 'unexpected');
+  return ownError(
+    GATEWAY_FAULTS.includes(status) ? 'unreachable' : 'unexpected',
+  );
 }

@@ -6,7 +6,10 @@ import {revalidate, type Outcome, type Source} from './revalidate';
 
 function pageAt({url}: Source, cursor: string): Source {
   const joint = url.includes('?') ? '&' : '?';
-  return {url: `${url}${joint}cursor=${encodeURIComponent(cursor)}`, save: false};
+  return {
+    url: `${url}${joint}cursor=${encodeURIComponent(cursor)}`,
+    save: false,
+  };
 }
 
 /** Every read shares these three, keyed by its URL. */

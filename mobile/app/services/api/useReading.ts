@@ -30,7 +30,9 @@ export function useReading<Data>(
   refetch: () => PromiseLike<unknown>,
 ): Reading<Data> {
   const isActive = source !== skipToken;
-  const saved = reads.useSavedQuery(isActive && !fresh ? source.url : skipToken);
+  const saved = reads.useSavedQuery(
+    isActive && !fresh ? source.url : skipToken,
+  );
   const {reply, error} = (isActive && (fresh ?? saved.currentData)) || {};
 
   const refresh = useCallback(async () => {

@@ -43,7 +43,9 @@ const partKeys = (url: string, {parts}: Label) =>
   Array.from({length: parts}, (_, index) => partKey(url, index));
 
 async function readLabel(url: string): Promise<Label | null> {
-  return JSON.parse((await AsyncStorage.getItem(keyOn('reply', url))) ?? 'null');
+  return JSON.parse(
+    (await AsyncStorage.getItem(keyOn('reply', url))) ?? 'null',
+  );
 }
 
 async function remove(url: string): Promise<void> {
@@ -108,9 +110,9 @@ export function saveReply(url: string, reply: SavedReply, rankOf: RankOf) {
     if (!fits(kept)) {
       return;
     }
-    while (
-      !(fits([...kept, ...spare]) && (await tryToWrite(url, label, parts)))
-    ) {
+    while (!(
+      fits([...kept, ...spare]) && (await tryToWrite(url, label, parts))
+    )) {
       const oldest = spare.shift();
       if (!oldest) {
         return;
