@@ -38,7 +38,6 @@ async function visit(
 
 export const test = base.extend<Fixtures, {server: Server}>({
   server: [
-     
     async ({}, use) => {
       const server = await startServer();
       await use(server);

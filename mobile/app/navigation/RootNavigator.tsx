@@ -1,4 +1,8 @@
-import {DefaultTheme, NavigationContainer, type NavigationState} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState, type ReactNode} from 'react';
 
@@ -18,8 +22,13 @@ const theme = {
   colors: {...DefaultTheme.colors, background: colors.ground},
 };
 
-const withBottomRoute = (stack: {state: NavigationState; children: ReactNode}) => (
-  <BottomRouteContext value={stack.state.routes[0]?.key}>{stack.children}</BottomRouteContext>
+const withBottomRoute = (stack: {
+  state: NavigationState;
+  children: ReactNode;
+}) => (
+  <BottomRouteContext value={stack.state.routes[0]?.key}>
+    {stack.children}
+  </BottomRouteContext>
 );
 
 function startOpeningPaths() {

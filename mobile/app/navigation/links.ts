@@ -36,7 +36,8 @@ const config = {
   },
 };
 
-const slugOf = ({params}: {params?: object}) => (params as RouteParams | undefined)?.slug;
+const slugOf = ({params}: {params?: object}) =>
+  (params as RouteParams | undefined)?.slug;
 
 /** The screen that a path names, over the home village's tabs as a way back. */
 export function stateAt(path: string): State {

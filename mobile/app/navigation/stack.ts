@@ -10,7 +10,10 @@ import {homeSlug} from '../common/homeVillage';
 export type RouteParams = {slug?: string; [name: string]: unknown};
 export type StackParams = Record<string, RouteParams | undefined>;
 
-interface StackRoute {name: string; params?: RouteParams}
+interface StackRoute {
+  name: string;
+  params?: RouteParams;
+}
 
 /** The stack's screen that holds a village's five tabs. */
 export const TABS = 'Village';

@@ -27,7 +27,9 @@ const position = Joi.string()
   )
   .strip();
 
-export const setupFormSchema = setupSchema.append<Setup & {position?: string}>({position});
+export const setupFormSchema = setupSchema.append<Setup & {position?: string}>({
+  position,
+});
 
 export function toSetup(values: SetupValues) {
   // Unreadable coordinates are refused once, under `position`.
