@@ -5,6 +5,11 @@ const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 export const lastDayOf = (month: number) => MONTH_LENGTHS[month - 1] ?? 0;
 
+export const monthOf = (date: number) => Math.floor(date / 100) % 100;
+
+export const coversWholeMonths = ([from, to]: DateRange) =>
+  from % 100 === 1 && to % 100 === lastDayOf(monthOf(to));
+
 /** A date as written: a whole month has no day. January is 1. */
 export interface WrittenDate {
   year?: number;

@@ -1,9 +1,14 @@
+import type {Day} from '../api';
 import type {CalendarDay} from './calendarDay';
-import type {DateRange, Selector} from './schedule';
+import type {DateRange, Rule, Schedule, Selector} from './schedule';
 
 export const isYearly = ([from]: DateRange) => from < 10_000;
 
-export function inYearlyRange([from, to]: DateRange, monthDay: number) {
+/** A date that comes back every year is given the year 0. */
+export const dayOfDate = (date: number): Day =>
+  String(date).padStart(8, '0').replace(/(....)(..)/, '$1-$2-');
+
+function inYearlyRange([from, to]: DateRange, monthDay: number) {
   return from <= to
     ? from <= monthDay && monthDay <= to
     : from <= monthDay || monthDay <= to;
@@ -70,4 +75,20 @@ export function weekdayRuns(weekdays: number[]): [from: number, to: number][] {
       }
       return [from, to];
     });
+}
+
+/** All its dates belong to given years, and are past. */
+export function isOver({on}: Rule, today: Day): boolean {
+  return on.every(({dates}) =>
+    dates?.every(range => !isYearly(range) && dayOfDate(range[1]) < today),
+  );
+}
+
+/** One week does not tell the whole of it. */
+export function variesOverYear({rules}: Schedule, today: Day): boolean {
+  return rules.some(
+    rule =>
+      !isOver(rule, today) &&
+      rule.on.some(on => on.dates || on.weeks || on.nth || on.easter !== undefined),
+  );
 }

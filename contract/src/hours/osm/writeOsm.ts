@@ -1,4 +1,4 @@
-import {lastDayOf} from '../ranges';
+import {coversWholeMonths, monthOf} from '../ranges';
 import {
   DAY_MINUTES,
   type DateRange,
@@ -20,8 +20,7 @@ function writeSpan([from, to]: Span): string {
 }
 
 function writeRange([from, to]: DateRange): string {
-  const monthOf = (date: number) => Math.floor(date / 100) % 100;
-  const wholeMonths = from % 100 === 1 && to % 100 === lastDayOf(monthOf(to));
+  const wholeMonths = coversWholeMonths([from, to]);
   const ends = [from, to].map(date =>
     [
       Math.floor(date / 10_000),
