@@ -6,7 +6,9 @@ export const isYearly = ([from]: DateRange) => from < 10_000;
 
 /** A date that comes back every year is given the year 0. */
 export const dayOfDate = (date: number): Day =>
-  String(date).padStart(8, '0').replace(/(....)(..)/, '$1-$2-');
+  String(date)
+    .padStart(8, '0')
+    .replace(/(....)(..)/, '$1-$2-');
 
 function inYearlyRange([from, to]: DateRange, monthDay: number) {
   return from <= to
@@ -89,6 +91,8 @@ export function variesOverYear({rules}: Schedule, today: Day): boolean {
   return rules.some(
     rule =>
       !isOver(rule, today) &&
-      rule.on.some(on => on.dates || on.weeks || on.nth || on.easter !== undefined),
+      rule.on.some(
+        on => on.dates || on.weeks || on.nth || on.easter !== undefined,
+      ),
   );
 }

@@ -48,7 +48,10 @@ export const useHoursTexts = defineTexts('hours', {
   also: {fr: 'aussi {{hours}}', en: 'also {{hours}}'},
   everyDay: {fr: 'Tous les jours', en: 'Every day'},
   holidays: {fr: 'Jours fériés', en: 'Public holidays'},
-  nthOfMonth: {fr: '{{nth}} {{day}} du mois', en: '{{nth}} {{day}} of the month'},
+  nthOfMonth: {
+    fr: '{{nth}} {{day}} du mois',
+    en: '{{nth}} {{day}} of the month',
+  },
   ordinals: {fr: '1er 2e 3e 4e 5e', en: '1st 2nd 3rd 4th 5th'},
   last: {fr: 'dernier', en: 'last'},
   nthLast: {fr: '{{nth}} en partant de la fin', en: '{{nth}} last'},

@@ -58,7 +58,10 @@ export const useHoursEditorTexts = defineTexts('hoursEditor', {
   },
   exceptions: {fr: 'Exceptions', en: 'Exceptions'},
   removeException: {fr: 'Retirer : {{days}}', en: 'Remove: {{days}}'},
-  useWords: {fr: 'Écrire les horaires en toutes lettres', en: 'Write the hours in words'},
+  useWords: {
+    fr: 'Écrire les horaires en toutes lettres',
+    en: 'Write the hours in words',
+  },
   useGrid: {fr: 'Remplir plutôt une grille', en: 'Fill in a grid instead'},
   wordsPlaceholder: {
     fr: 'Du mardi au samedi 9h-12h et 14h-19h',
@@ -77,5 +80,8 @@ export const useHoursEditorTexts = defineTexts('hoursEditor', {
     fr: 'Ce que vous indiquez ici remplace les anciens horaires.',
     en: 'What you set here replaces the earlier hours.',
   },
-  restore: {fr: 'Revenir aux anciens horaires', en: 'Go back to the earlier hours'},
+  restore: {
+    fr: 'Revenir aux anciens horaires',
+    en: 'Go back to the earlier hours',
+  },
 });

@@ -1,11 +1,6 @@
 import {opensDoors, type DayHours} from '../dayPlan';
 import {writeOsm} from '../osm/writeOsm';
-import {
-  WEEKDAYS,
-  type DateRange,
-  type Rule,
-  type Selector,
-} from '../schedule';
+import {WEEKDAYS, type DateRange, type Rule, type Selector} from '../schedule';
 import {isWholeDay} from '../spans';
 
 /** Seven days, Monday first. */
@@ -63,7 +58,10 @@ function weekRules(week: Week, season: Selector, onHolidays: boolean): Rule[] {
         sameHours(week[index] ?? CLOSED_DAY, day),
       );
       const days = weekdays.length === 7 ? season : {...season, weekdays};
-      return dayRules(onHolidays ? [days, {...days, holiday: true}] : [days], day);
+      return dayRules(
+        onHolidays ? [days, {...days, holiday: true}] : [days],
+        day,
+      );
     });
 }
 

@@ -48,7 +48,9 @@ function candidates(schedule: Schedule): Grid[] {
   const kept = all.filter(piece => !fitsGrid(piece)).map(({rule}) => rule);
   const allYear = pieces.filter(({on}) => !on.dates);
   const ranges = new Map(
-    pieces.flatMap(({on}) => on.dates ?? []).map(dates => [String(dates), dates]),
+    pieces
+      .flatMap(({on}) => on.dates ?? [])
+      .map(dates => [String(dates), dates]),
   );
   const seasons = [...ranges].map(([name, dates]) => ({
     dates,
@@ -62,7 +64,10 @@ function candidates(schedule: Schedule): Grid[] {
   const [first, ...others] = seasons;
   const layouts =
     first && week.every(isClosedDay)
-      ? [{week: first.week, seasons: others}, {week, seasons}]
+      ? [
+          {week: first.week, seasons: others},
+          {week, seasons},
+        ]
       : [{week, seasons}];
   const onHolidays = allYear.filter(({on}) => on.holiday && !on.weekdays);
   const holidayChoices: Grid['holidays'][] = pieces.some(({on}) => on.holiday)

@@ -67,8 +67,12 @@ function describeWeekdays({weekdays = [], nth}: Selector, wording: Wording) {
 }
 
 function describeEaster(days: number, {t}: Wording): string {
-  const feast = (FEASTS as Record<number, (typeof FEASTS)[keyof typeof FEASTS]>)[days];
-  return feast ? t(feast) : t('fromEaster', {days: days > 0 ? `+${days}` : days});
+  const feast = (
+    FEASTS as Record<number, (typeof FEASTS)[keyof typeof FEASTS]>
+  )[days];
+  return feast
+    ? t(feast)
+    : t('fromEaster', {days: days > 0 ? `+${days}` : days});
 }
 
 /** "mar. – sam.", "juil. – août, dimanche", "1er samedi du mois". */

@@ -37,7 +37,9 @@ export function GridEditor({grid, onChange}: Props) {
         <SeasonCard
           key={index}
           season={season}
-          onChange={next => setSeasons(seasons.map(s => (s === season ? next : s)))}
+          onChange={next =>
+            setSeasons(seasons.map(s => (s === season ? next : s)))
+          }
           onRemove={() => setSeasons(seasons.filter(s => s !== season))}
         />
       ))}
@@ -45,7 +47,10 @@ export function GridEditor({grid, onChange}: Props) {
         holidays={grid.holidays}
         onChange={holidays => onChange({...grid, holidays})}
       />
-      <KeptRules rules={grid.kept} onChange={kept => onChange({...grid, kept})} />
+      <KeptRules
+        rules={grid.kept}
+        onChange={kept => onChange({...grid, kept})}
+      />
       {seasons.length < MOST_SEASONS && (
         <TextLink label={t('addSeason')} onPress={() => setIsAdding(true)} />
       )}

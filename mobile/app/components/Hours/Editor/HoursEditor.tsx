@@ -35,7 +35,10 @@ export function HoursEditor({label, value, onChange, error}: Props) {
           )}
           <GridEditor grid={grid} onChange={editor.setGrid} />
           {value === null && (
-            <TextLink label={t('useWords')} onPress={() => editor.setWords('')} />
+            <TextLink
+              label={t('useWords')}
+              onPress={() => editor.setWords('')}
+            />
           )}
         </View>
       </FieldFrame>

@@ -44,10 +44,14 @@ export function SlotRow({number, slot, onChange, onRemove}: Props) {
       <View style={layout.wrap}>
         <Chip
           role="checkbox"
-          icon={slot.byAppointment ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          icon={
+            slot.byAppointment ? 'checkbox-marked' : 'checkbox-blank-outline'
+          }
           label={hoursText('byAppointment')}
           selected={slot.byAppointment}
-          onPress={() => onChange({...slot, byAppointment: !slot.byAppointment})}
+          onPress={() =>
+            onChange({...slot, byAppointment: !slot.byAppointment})
+          }
         />
         {endsNextDay(slot) && (
           <Text variant="label" tone="accent">

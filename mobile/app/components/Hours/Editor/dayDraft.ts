@@ -67,7 +67,9 @@ export function faultOf({slots}: DayDraft): DraftFault | null {
     return 'sameTimes';
   }
   const spans = slots.map(spanOf);
-  return spans.some((span, index) => spansOverlap([span], spans.slice(0, index)))
+  return spans.some((span, index) =>
+    spansOverlap([span], spans.slice(0, index)),
+  )
     ? 'overlap'
     : null;
 }
