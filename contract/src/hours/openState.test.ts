@@ -16,19 +16,21 @@ const PARIS = {
 };
 
 const shop = (hours, closure = null) => ({schedule: readHours(hours), closure});
-const at = (instant, entry, village = PARIS) => openState(entry, village, instant);
+const at = (instant, entry, village = PARIS) =>
+  openState(entry, village, instant);
 const time = (day, hour, minute = 0) => ({day, minutes: hour * 60 + minute});
 
 describe('nights', () => {
-  test.each(['Fr 18:00-02:00', 'Fr 18:00-02:00; Sa off', 'Fr 18:00-02:00; Sa 12:00-14:00'])(
-    '%s is open on Saturday at 1:00',
-    hours => {
-      expect(at('2027-01-09T01:00+01:00', shop(hours))).toMatchObject({
-        kind: 'open',
-        closes: time('2027-01-09', 2),
-      });
-    },
-  );
+  test.each([
+    'Fr 18:00-02:00',
+    'Fr 18:00-02:00; Sa off',
+    'Fr 18:00-02:00; Sa 12:00-14:00',
+  ])('%s is open on Saturday at 1:00', hours => {
+    expect(at('2027-01-09T01:00+01:00', shop(hours))).toMatchObject({
+      kind: 'open',
+      closes: time('2027-01-09', 2),
+    });
+  });
 
   test('midnight is no closing when the next day carries on', () => {
     const entry = shop('Fr 20:00-24:00; Sa 00:00-05:00');
@@ -68,16 +70,16 @@ describe('a day with a lunch break', () => {
 });
 
 describe('public holidays', () => {
-  test.each(['Mo-Sa 09:00-19:00; PH off', 'Lun-sam 9h-19h, fermé les jours fériés'])(
-    '%s is closed on 14 July',
-    hours => {
-      expect(at('2027-07-14T10:00+02:00', shop(hours))).toMatchObject({
-        kind: 'closed',
-        mayDiffer: false,
-        opens: time('2027-07-15', 9),
-      });
-    },
-  );
+  test.each([
+    'Mo-Sa 09:00-19:00; PH off',
+    'Lun-sam 9h-19h, fermé les jours fériés',
+  ])('%s is closed on 14 July', hours => {
+    expect(at('2027-07-14T10:00+02:00', shop(hours))).toMatchObject({
+      kind: 'closed',
+      mayDiffer: false,
+      opens: time('2027-07-15', 9),
+    });
+  });
 
   test.each([
     ['Mo-Sa 09:00-19:00', true],
@@ -103,7 +105,9 @@ test('a season’s hours hold in it, and nothing is claimed outside', () => {
 
 test('after a closed season, the next opening is months away', () => {
   const entry = shop('Tous les jours 10h-18h. Fermé de novembre à mars');
-  expect(at('2027-01-06T12:00+01:00', entry).opens).toMatchObject(time('2027-04-01', 10));
+  expect(at('2027-01-06T12:00+01:00', entry).opens).toMatchObject(
+    time('2027-04-01', 10),
+  );
 });
 
 test('hours by appointment are never called open', () => {
@@ -121,10 +125,17 @@ describe('a closure', () => {
   const entry = shop('09:00-19:00', closure);
 
   test('is passed over, holds on its last day and ends by itself', () => {
-    expect(at('2027-01-06T20:00+01:00', entry).opens).toMatchObject(time('2027-01-09', 9));
-    expect(at('2027-01-08T10:00+01:00', entry)).toMatchObject({kind: 'away', until: '2027-01-08'});
+    expect(at('2027-01-06T20:00+01:00', entry).opens).toMatchObject(
+      time('2027-01-09', 9),
+    );
+    expect(at('2027-01-08T10:00+01:00', entry)).toMatchObject({
+      kind: 'away',
+      until: '2027-01-08',
+    });
     expect(at('2027-01-09T10:00+01:00', entry).kind).toBe('open');
-    expect(comingWeek(entry, '72068', '2027-01-06').map(day => day.open.length)).toEqual([1, 0, 0, 1, 1, 1, 1]);
+    expect(
+      comingWeek(entry, '72068', '2027-01-06').map(day => day.open.length),
+    ).toEqual([1, 0, 0, 1, 1, 1, 1]);
   });
 
   test('shows even when the hours are not understood', () => {
@@ -137,23 +148,28 @@ describe('a closure', () => {
 test('the filter, the state and its next change agree', () => {
   const village = {clock: [[0, 0]], insee: '67001'};
   fc.assert(
-    fc.property(rulesArbitrary({nights: true}), wallTimeArbitrary, (rules, wall) => {
-      const entry = {schedule: {rules}, closure: null};
-      const now = Date.parse(`${wall}Z`);
-      const state = at(now, entry, village);
-      const isOpen = moment => isOpenAt(village, moment)(entry);
-      const instantOf = ({day, minutes}) => Date.parse(day) + minutes * 60_000;
-      const changes = Date.parse(state.changesAt);
+    fc.property(
+      rulesArbitrary({nights: true}),
+      wallTimeArbitrary,
+      (rules, wall) => {
+        const entry = {schedule: {rules}, closure: null};
+        const now = Date.parse(`${wall}Z`);
+        const state = at(now, entry, village);
+        const isOpen = moment => isOpenAt(village, moment)(entry);
+        const instantOf = ({day, minutes}) =>
+          Date.parse(day) + minutes * 60_000;
+        const changes = Date.parse(state.changesAt);
 
-      expect(isOpen(now)).toBe(['open', 'closesSoon'].includes(state.kind));
-      expect(changes).toBeGreaterThan(now);
-      expect(at(changes - 1, entry, village)).toEqual(state);
-      const turn = state.closes ?? state.opens;
-      if (turn) {
-        expect(isOpen(instantOf(turn) - 1)).toBe(isOpen(now));
-        expect(isOpen(instantOf(turn))).toBe(!isOpen(now));
-      }
-    }),
+        expect(isOpen(now)).toBe(['open', 'closesSoon'].includes(state.kind));
+        expect(changes).toBeGreaterThan(now);
+        expect(at(changes - 1, entry, village)).toEqual(state);
+        const turn = state.closes ?? state.opens;
+        if (turn) {
+          expect(isOpen(instantOf(turn) - 1)).toBe(isOpen(now));
+          expect(isOpen(instantOf(turn))).toBe(!isOpen(now));
+        }
+      },
+    ),
     {numRuns: 500},
   );
 });

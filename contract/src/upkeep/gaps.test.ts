@@ -26,10 +26,12 @@ test('lists what each entry lacks, the neediest first', () => {
     aClub({name: 'A club needs no hours', description: 'Judo pour tous'}),
     aClub({name: 'Silent club'}),
   ];
-  expect(entriesToReview(entries, NOW).map(({id, gaps}) => [id, gaps])).toEqual([
-    ['Bare', ['noHours', 'noContact', 'noAddress']],
-    ['Imported', ['unreadHours', 'staleHours']],
-    ['Old', ['staleHours']],
-    ['Silent club', ['noDescription']],
-  ]);
+  expect(entriesToReview(entries, NOW).map(({id, gaps}) => [id, gaps])).toEqual(
+    [
+      ['Bare', ['noHours', 'noContact', 'noAddress']],
+      ['Imported', ['unreadHours', 'staleHours']],
+      ['Old', ['staleHours']],
+      ['Silent club', ['noDescription']],
+    ],
+  );
 });

@@ -35,7 +35,10 @@ export interface EntryToReview {
 }
 
 /** The entries that are incomplete or long unconfirmed, the neediest first. */
-export function entriesToReview(entries: Entry[], now: number): EntryToReview[] {
+export function entriesToReview(
+  entries: Entry[],
+  now: number,
+): EntryToReview[] {
   return entries
     .map(entry => ({
       id: entry.id,

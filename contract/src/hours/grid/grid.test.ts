@@ -9,16 +9,27 @@ import {toGrid} from './toGrid';
 const gridOf = text => toGrid(readHours(text));
 
 test.each([
-  ['Mar-sam 7h-13h et 15h30-19h, fermé le jeudi', 'Tu-We,Fr-Sa 07:00-13:00,15:30-19:00'],
-  ['Mo-Su 10:00-15:00, Fr-Sa 18:00-02:00', 'Mo-Th,Su 10:00-15:00; Fr-Sa 10:00-15:00,18:00-02:00'],
-  ['Apr-Sep 07:00-20:00; Oct-Mar 08:00-18:00', 'Mo-Su 07:00-20:00; Oct-Mar 08:00-18:00'],
+  [
+    'Mar-sam 7h-13h et 15h30-19h, fermé le jeudi',
+    'Tu-We,Fr-Sa 07:00-13:00,15:30-19:00',
+  ],
+  [
+    'Mo-Su 10:00-15:00, Fr-Sa 18:00-02:00',
+    'Mo-Th,Su 10:00-15:00; Fr-Sa 10:00-15:00,18:00-02:00',
+  ],
+  [
+    'Apr-Sep 07:00-20:00; Oct-Mar 08:00-18:00',
+    'Mo-Su 07:00-20:00; Oct-Mar 08:00-18:00',
+  ],
   ['Mo-Su,PH 10:00-22:00', 'Mo-Su 10:00-22:00; PH 10:00-22:00'],
 ])('%s fills a grid', (text, written) => {
   expect(writeGrid(gridOf(text))).toBe(written);
 });
 
 test('dates that a week cannot show outlive an edit', () => {
-  const grid = gridOf('Mo 09:00-12:00; PH off; Sa[1] 09:00-11:00; 2027 Dec 27 off');
+  const grid = gridOf(
+    'Mo 09:00-12:00; PH off; Sa[1] 09:00-11:00; 2027 Dec 27 off',
+  );
   const week = grid.week.with(1, {open: [[840, 1020]], appointment: []});
   expect(writeGrid({...grid, week})).toBe(
     'Mo 09:00-12:00; Tu 14:00-17:00; PH off; Sa[1] 09:00-11:00; 2027 Dec 27 off',
@@ -45,7 +56,9 @@ const week = fc.array(day, {minLength: 7, maxLength: 7});
 test('a saved grid opens again with the same week and seasons', () => {
   const grids = fc.record({
     week: week.filter(days => days.some(({open}) => open.length > 0)),
-    seasons: fc.array(fc.record({dates: seasonArbitrary, week}), {maxLength: 1}),
+    seasons: fc.array(fc.record({dates: seasonArbitrary, week}), {
+      maxLength: 1,
+    }),
     holidays: fc.oneof(fc.constantFrom('unsaid', 'usual'), day),
     kept: fc.constant([]),
   });

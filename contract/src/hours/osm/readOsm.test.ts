@@ -11,14 +11,26 @@ test.each([
   ['mon-fri 9:00 – 17:30;', 'Mo-Fr 09:00-17:30'],
   ['Sa-Tu 19:30-00:00', 'Mo-Tu,Sa-Su 19:30-24:00'],
   ['Mo,PH 10:00-26:00', 'Mo 10:00-02:00; PH 10:00-02:00'],
-  ['Mo 09:00-12:00, 14:00-18:00, Tu 09:00-12:00', 'Mo 09:00-12:00,14:00-18:00, Tu 09:00-12:00'],
+  [
+    'Mo 09:00-12:00, 14:00-18:00, Tu 09:00-12:00',
+    'Mo 09:00-12:00,14:00-18:00, Tu 09:00-12:00',
+  ],
   ['Oct-Mar: 08:00-18:00', 'Oct-Mar 08:00-18:00'],
   ['Dec 24: 08:00-16:00', 'Dec 24 08:00-16:00'],
-  ['Mo 09:00-12:00; 2021 Dec 27-28,Dec 30 off', 'Mo 09:00-12:00; 2021 Dec 27-2021 Dec 28,2021 Dec 30 off'],
-  ['Mo 09:00-12:00; 2026 Dec 24-Jan 02 closed "congés"', 'Mo 09:00-12:00; 2026 Dec 24-2027 Jan 02 off'],
+  [
+    'Mo 09:00-12:00; 2021 Dec 27-28,Dec 30 off',
+    'Mo 09:00-12:00; 2021 Dec 27-2021 Dec 28,2021 Dec 30 off',
+  ],
+  [
+    'Mo 09:00-12:00; 2026 Dec 24-Jan 02 closed "congés"',
+    'Mo 09:00-12:00; 2026 Dec 24-2027 Jan 02 off',
+  ],
   ['Sa[1-2,-1] 09:00-12:00; PH unknown', 'Sa[1,2,-1] 09:00-12:00; PH unknown'],
   ['"Sur RDV"', 'Mo-Su "sur rendez-vous"'],
-  ['Mo 09:00-12:00 || "by appointment"', 'Mo 09:00-12:00, Mo-Su "sur rendez-vous"'],
+  [
+    'Mo 09:00-12:00 || "by appointment"',
+    'Mo 09:00-12:00, Mo-Su "sur rendez-vous"',
+  ],
 ])('reads %s', (text, plain) => {
   expect(writeOsm(readHours(text).rules)).toBe(plain);
 });

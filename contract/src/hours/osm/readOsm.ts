@@ -55,7 +55,7 @@ function readRule(scanner: Scanner): Rule {
 /** Reads OpenStreetMap's `opening_hours` syntax, already in lower case. */
 export function readOsm(text: string): Rule[] {
   // With no other name beside it, "mar" is the French for Tuesday, not March.
-  ensure(!/^mar[^a-z]*$/.test(text));
+  ensure(!/^mar[ :]*\d\d?[:h][^a-z]*$/.test(text));
   const scanner = new Scanner(text);
   const rules = [readRule(scanner)];
   while (!scanner.done) {
