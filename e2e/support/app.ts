@@ -1,4 +1,6 @@
 import type {Page} from '@playwright/test';
+import type {Credentials} from '@village/contract/accounts/user';
+import sharp from 'sharp';
 
 import type {Person} from './api';
 
@@ -30,4 +32,23 @@ export function field(page: Page, label: string) {
 /** A text of the screen on top: those beneath it stay in the page, hidden. */
 export function shown(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({visible: true});
+}
+
+/** Fills in and sends the sign-in screen, in English. */
+export async function signIn(page: Page, {email, password}: Credentials) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await press(page, 'Sign in');
+}
+
+/** Adds plain pictures to the screen's photo field, from the gallery. */
+export async function choosePhotos(page: Page, colours = ['orange']) {
+  const files = colours.map(async background => ({
+    name: `${background}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await sharp({create: {width: 800, height: 600, channels: 3, background}}).jpeg().toBuffer(),
+  }));
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, /^(Gallery|Galerie)$/);
+  await (await chooser).setFiles(await Promise.all(files));
 }

@@ -86,9 +86,13 @@ export function loadReply(url: string): Promise<SavedReply | undefined> {
       return undefined;
     }
     const parts = await AsyncStorage.multiGet(partKeys(url, label));
-    const {etag, savedAt, personal} = label;
-    const body = JSON.parse(parts.map(([, part]) => part).join(''));
-    return {body, etag, savedAt, personal};
+    const json = parts.map(([, part]) => part).join('');
+    const {etag, savedAt, personal, length} = label;
+    if (json.length !== length) {
+      await remove(url);
+      return undefined;
+    }
+    return {body: JSON.parse(json), etag, savedAt, personal};
   });
 }
 
