@@ -2,7 +2,11 @@ import {newEmail} from './support/api';
 import {field, openTab, press, shown, signIn} from './support/app';
 import {expect, test} from './support/fixtures';
 
-test('a resident signs up, out and in, then deletes the account', async ({page, open, shot}) => {
+test('a resident signs up, out and in, then deletes the account', async ({
+  page,
+  open,
+  shot,
+}) => {
   const email = newEmail();
   await open('/more');
   await press(page, /^Account/);
@@ -22,9 +26,14 @@ test('a resident signs up, out and in, then deletes the account', async ({page, 
 
   await page.reload();
   await press(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Sign out'})
+    .click();
   await press(page, 'Sign in');
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(email);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    email,
+  );
   await signIn(page, {email, password: 'not the one'});
   await expect(shown(page, 'Wrong e-mail address or password.')).toBeVisible();
   await shot('sign-in');
@@ -39,24 +48,40 @@ test('a resident signs up, out and in, then deletes the account', async ({page, 
   await expect(shown(page, 'Sign in or create an account')).toBeVisible();
 });
 
-test('an expired session leads to sign-in, then back to the form as it was', async ({page, api, village, open, shot}) => {
+test('an expired session leads to sign-in, then back to the form as it was', async ({
+  page,
+  api,
+  village,
+  open,
+  shot,
+}) => {
   const {operator} = village;
   await open('/console/village', {as: operator});
   await field(page, 'Words of welcome').fill('Bienvenue à tous !');
 
   const newPassword = 'changed elsewhere';
-  await api.call('PUT /me/password', {as: operator, body: {password: operator.password, newPassword}});
+  await api.call('PUT /me/password', {
+    as: operator,
+    body: {password: operator.password, newPassword},
+  });
   await press(page, 'Save');
   await expect(shown(page, /Your session has ended/)).toBeVisible();
   await shot('expired');
   await signIn(page, {email: operator.email, password: newPassword});
 
-  await expect(field(page, 'Words of welcome')).toHaveValue('Bienvenue à tous !');
+  await expect(field(page, 'Words of welcome')).toHaveValue(
+    'Bienvenue à tous !',
+  );
   await press(page, 'Save');
   await expect(shown(page, 'The page is up to date.')).toBeVisible();
 });
 
-test('a forgotten password is reset by the host’s link, then changed', async ({page, api, open, shot}) => {
+test('a forgotten password is reset by the host’s link, then changed', async ({
+  page,
+  api,
+  open,
+  shot,
+}) => {
   const marie = await api.signUp('Marie');
   await open();
   await openTab(page, 'More');

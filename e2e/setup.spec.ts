@@ -4,7 +4,11 @@ import {startServer} from './support/server';
 
 test.use({locale: 'fr-FR'});
 
-test('a secretary sets up the first village from the printed link', async ({page, browser, shot}) => {
+test('a secretary sets up the first village from the printed link', async ({
+  page,
+  browser,
+  shot,
+}) => {
   const server = await startServer();
   try {
     await page.goto(server.url);
@@ -28,7 +32,9 @@ test('a secretary sets up the first village from the printed link', async ({page
     await shot('console');
     await press(page, 'Retour');
     await openTab(page, 'Plus');
-    await expect(page.getByRole('button', {name: 'Espace mairie'})).toBeVisible();
+    await expect(
+      page.getByRole('button', {name: 'Espace mairie'}),
+    ).toBeVisible();
     await shot('more');
 
     const resident = await browser.newPage();

@@ -3,7 +3,13 @@ import {expect, test} from './support/fixtures';
 
 const BANNER = 'Offline – showing saved data';
 
-test('the operator writes the village page through a failed upload', async ({page, village, open, openAs, shot}) => {
+test('the operator writes the village page through a failed upload', async ({
+  page,
+  village,
+  open,
+  openAs,
+  shot,
+}) => {
   await open('/about', {as: village.operator});
   await press(page, 'Edit the page');
   await field(page, 'Phone').fill('02 61 91 00 01');
@@ -24,11 +30,18 @@ test('the operator writes the village page through a failed upload', async ({pag
 
   const guest = await openAs(null, '/about');
   await expect(shown(guest, '02 61 91 00 01')).toBeVisible();
-  await expect(guest.locator('img[src*="/api/v1/photos/"]:visible')).toBeVisible();
+  await expect(
+    guest.locator('img[src*="/api/v1/photos/"]:visible'),
+  ).toBeVisible();
   await shot('about', guest);
 });
 
-test('an unreachable server shows saved data under a banner that clears by itself', async ({page, village, open, shot}) => {
+test('an unreachable server shows saved data under a banner that clears by itself', async ({
+  page,
+  village,
+  open,
+  shot,
+}) => {
   await open('/about', {as: village.operator});
   const edit = page.getByRole('button', {name: 'Edit the page'});
   await expect(edit).toBeEnabled();
@@ -46,10 +59,18 @@ test('an unreachable server shows saved data under a banner that clears by itsel
   await expect(shown(page, BANNER)).toBeHidden();
 });
 
-test('a link to another village is a visit, and guards follow the village', async ({page, api, village, open, shot}) => {
+test('a link to another village is a visit, and guards follow the village', async ({
+  page,
+  api,
+  village,
+  open,
+  shot,
+}) => {
   const other = await api.addVillage({name: 'Sainte-Orme'});
   await open('/more', {as: village.operator});
-  await expect(page.getByRole('button', {name: 'Operator console'})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: 'Operator console'}),
+  ).toBeVisible();
 
   await open('/console', {village: other});
   await expect(shown(page, 'Restricted access')).toBeVisible();
@@ -57,7 +78,9 @@ test('a link to another village is a visit, and guards follow the village', asyn
   await openTab(page, 'More');
   await expect(page).toHaveURL(`/${other.slug}/more`);
   await expect(page.getByRole('button', {name: /^Account/})).toBeVisible();
-  await expect(page.getByRole('button', {name: 'Operator console'})).toBeHidden();
+  await expect(
+    page.getByRole('button', {name: 'Operator console'}),
+  ).toBeHidden();
   await shot('visit');
   await press(page, /^Visiting Sainte-Orme/);
   await expect(page).toHaveURL(`/${village.slug}`);

@@ -46,7 +46,11 @@ export async function choosePhotos(page: Page, colours = ['orange']) {
   const files = colours.map(async background => ({
     name: `${background}.jpg`,
     mimeType: 'image/jpeg',
-    buffer: await sharp({create: {width: 800, height: 600, channels: 3, background}}).jpeg().toBuffer(),
+    buffer: await sharp({
+      create: {width: 800, height: 600, channels: 3, background},
+    })
+      .jpeg()
+      .toBuffer(),
   }));
   const chooser = page.waitForEvent('filechooser');
   await press(page, /^(Gallery|Galerie)$/);

@@ -2,7 +2,8 @@ import {AxiosError} from 'axios';
 
 import {http} from '../app/services/api/client';
 
-const encode = value => Buffer.from(JSON.stringify(value)).toString('base64url');
+const encode = value =>
+  Buffer.from(JSON.stringify(value)).toString('base64url');
 
 /** Tokens numbered `n`, good for `seconds`. */
 export function aSession(n, {userId = 'marie', seconds = 900} = {}) {
@@ -30,7 +31,12 @@ export function answerWith(answer) {
   const calls = [];
   http.defaults.adapter = async config => {
     calls.push(config);
-    const response = {status: 200, headers: {}, config, ...(await answer(config))};
+    const response = {
+      status: 200,
+      headers: {},
+      config,
+      ...(await answer(config)),
+    };
     if (!config.validateStatus(response.status)) {
       throw new AxiosError('Failed', 'ERR_BAD_REQUEST', config, {}, response);
     }

@@ -1,5 +1,9 @@
 import {aSession} from '../../test/scriptedServer';
-import {definePreference, readPreference, writePreference} from '../common/preferences';
+import {
+  definePreference,
+  readPreference,
+  writePreference,
+} from '../common/preferences';
 import {loadValues} from '../services/storage/savedValues';
 import {expireAccount, leaveAccount, receiveUser} from './account';
 

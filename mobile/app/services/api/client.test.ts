@@ -1,6 +1,11 @@
 import {createServer} from 'node:http';
 
-import {aSession, answerWith, noSignal, refusal} from '../../../test/scriptedServer';
+import {
+  aSession,
+  answerWith,
+  noSignal,
+  refusal,
+} from '../../../test/scriptedServer';
 import {currentUser} from '../../auth/session';
 import {store} from '../../redux/store';
 import {showToast} from '../../ui/showToast';
@@ -54,11 +59,15 @@ test('the refresh uses the token that another tab has stored since', async () =>
   const calls = answerWith(acceptingNext);
   await callApi('GET /me');
 
-  expect(JSON.parse(calls.find(isRefresh).data)).toEqual({refreshToken: 'refresh-7'});
+  expect(JSON.parse(calls.find(isRefresh).data)).toEqual({
+    refreshToken: 'refresh-7',
+  });
 });
 
 test('a second 401 is the answer', async () => {
-  const calls = answerWith(config => (isRefresh(config) ? {data: next} : refusal(401)));
+  const calls = answerWith(config =>
+    isRefresh(config) ? {data: next} : refusal(401),
+  );
   await expect(callApi('GET /me')).rejects.toMatchObject({status: 401});
   expect(calls).toHaveLength(3);
 });
@@ -91,7 +100,9 @@ test('a wrong password starts no refresh', async () => {
 
 test('a proxy’s 502 means offline, and any reply of ours means online', async () => {
   answerWith(() => ({status: 502, data: '<html>'}));
-  await expect(callApi('GET /health')).rejects.toMatchObject({code: 'unreachable'});
+  await expect(callApi('GET /health')).rejects.toMatchObject({
+    code: 'unreachable',
+  });
   expect(isOffline()).toBe(true);
 
   answerWith(() => refusal(404));
@@ -103,25 +114,37 @@ test('a silent server times out, with a toast that offers to retry', async () =>
   const server = createServer(() => {});
   await new Promise(listening => server.listen(0, '127.0.0.1', listening));
   const error = await http
-    .get(`http://127.0.0.1:${server.address().port}`, {adapter: 'http', proxy: false, timeout: 50})
+    .get(`http://127.0.0.1:${server.address().port}`, {
+      adapter: 'http',
+      proxy: false,
+      timeout: 50,
+    })
     .catch(cause => cause);
   server.close();
   const retry = jest.fn();
   showFailure(error, retry);
 
   expect(http.defaults.timeout).toBe(15_000);
-  expect(showToast).toHaveBeenCalledWith('The server is taking too long to answer.', {
-    tone: 'danger',
-    action: {label: 'Retry', onPress: retry},
-  });
+  expect(showToast).toHaveBeenCalledWith(
+    'The server is taking too long to answer.',
+    {
+      tone: 'danger',
+      action: {label: 'Retry', onPress: retry},
+    },
+  );
 });
 
 test('an upload times out only after 15 s without progress', async () => {
   jest.useFakeTimers();
   const calls = answerWith(
-    ({signal}) => new Promise(stop => signal.addEventListener('abort', () => stop({}))),
+    ({signal}) =>
+      new Promise(stop => signal.addEventListener('abort', () => stop({}))),
   );
-  const upload = uploadFile('POST /villages/:slug/photos', {}, {params: {slug: 'a'}}).catch(cause => cause);
+  const upload = uploadFile(
+    'POST /villages/:slug/photos',
+    {},
+    {params: {slug: 'a'}},
+  ).catch(cause => cause);
 
   for (let step = 0; step < 4; step++) {
     await jest.advanceTimersByTimeAsync(14_000);

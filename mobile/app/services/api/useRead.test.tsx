@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 
-import {aSession, answerWith, noSignal, refusal} from '../../../test/scriptedServer';
+import {
+  aSession,
+  answerWith,
+  noSignal,
+  refusal,
+} from '../../../test/scriptedServer';
 import {leaveAccount} from '../../auth/account';
 import {store} from '../../redux/store';
 import {loadReply, saveReply} from '../storage/savedReplies';
@@ -19,10 +24,17 @@ const never = () => new Promise(() => {});
 const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
 
 const readVillage = slug =>
-  renderHook(params => useRead('GET /villages/:slug', {params}), {wrapper, initialProps: {slug}});
+  renderHook(params => useRead('GET /villages/:slug', {params}), {
+    wrapper,
+    initialProps: {slug},
+  });
 
 const saveVillage = slug =>
-  saveReply(`/villages/${slug}`, {body: {slug}, etag: 'W/"1"', savedAt: 1, personal: false}, () => 0);
+  saveReply(
+    `/villages/${slug}`,
+    {body: {slug}, etag: 'W/"1"', savedAt: 1, personal: false},
+    () => 0,
+  );
 
 beforeEach(async () => {
   leaveAccount();
@@ -47,7 +59,10 @@ test('a 304 keeps the same object and renews the copy’s date', async () => {
   const {data} = result.current;
   await act(result.current.refresh);
 
-  expect(calls.map(call => call.headers['If-None-Match'])).toEqual(['W/"1"', 'W/"1"']);
+  expect(calls.map(call => call.headers['If-None-Match'])).toEqual([
+    'W/"1"',
+    'W/"1"',
+  ]);
   expect(result.current.data).toBe(data);
   expect((await loadReply('/villages/a')).savedAt).toBeGreaterThan(1);
 });
@@ -83,7 +98,10 @@ test('a write refreshes what is on screen, unless it is quiet', async () => {
 
 test('private data leaves the screen and the device when another account signs in', async () => {
   await keepSession(aSession(1));
-  answerWith(() => ({data: {secret: 1}, headers: {'cache-control': 'private, no-cache'}}));
+  answerWith(() => ({
+    data: {secret: 1},
+    headers: {'cache-control': 'private, no-cache'},
+  }));
   const {result} = readVillage('a');
   await settle();
   expect(await loadReply('/villages/a')).toMatchObject({personal: true});
