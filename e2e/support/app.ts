@@ -56,3 +56,24 @@ export async function choosePhotos(page: Page, colours = ['orange']) {
   await press(page, /^(Gallery|Galerie)$/);
   await (await chooser).setFiles(await Promise.all(files));
 }
+
+/**
+ * Airplane mode as a phone lives it: the API is out of reach, while the app's
+ * own code stays at hand. Returns the function that ends it.
+ */
+export async function goOffline(page: Page) {
+  const announce = (online: boolean) =>
+    page.evaluate(onLine => {
+      Object.defineProperty(navigator, 'onLine', {
+        value: onLine,
+        configurable: true,
+      });
+      dispatchEvent(new Event(onLine ? 'online' : 'offline'));
+    }, online);
+  await page.route('**/api/**', route => route.abort('internetdisconnected'));
+  await announce(false);
+  return async () => {
+    await page.unroute('**/api/**');
+    await announce(true);
+  };
+}

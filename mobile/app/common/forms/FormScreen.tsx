@@ -54,5 +54,5 @@ export function FormScreen<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  fields: {gap: space.lg},
+  fields: {gap: space.md},
 });

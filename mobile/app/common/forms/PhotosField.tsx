@@ -3,7 +3,7 @@ import {useController, type FieldValues} from 'react-hook-form';
 
 import {useFormTexts} from '../../locales/forms';
 import {FieldFrame} from '../../ui/fields/FieldFrame';
-import type {FieldProps} from '../../ui/fields/fieldProps';
+import type {FieldProps} from '../../ui/fields/useField';
 import {PhotoInput} from './PhotoInput';
 
 /** Holds the URLs of up to `max` photos, which upload as soon as they are chosen. */

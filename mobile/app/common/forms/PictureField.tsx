@@ -1,7 +1,7 @@
 import {useController, type FieldValues} from 'react-hook-form';
 
 import {FieldFrame} from '../../ui/fields/FieldFrame';
-import type {FieldProps} from '../../ui/fields/fieldProps';
+import type {FieldProps} from '../../ui/fields/useField';
 import {PhotoInput} from './PhotoInput';
 
 /** Holds the URL of one picture, or null. */
