@@ -5,7 +5,6 @@ import {defineConfig} from 'vite';
 
 import {appIcons} from './web/plugins/appIcons.mjs';
 import {iconFont} from './web/plugins/iconFont.mjs';
-import {pageColors} from './web/plugins/pageColors.mjs';
 import {precompress} from './web/plugins/precompress.mjs';
 import {serviceWorker} from './web/plugins/serviceWorker.mjs';
 
@@ -39,7 +38,6 @@ export default defineConfig({
   plugins: [
     iconFont([here('app'), here('../contract/src'), paperSource]),
     appIcons(here('assets/icon.svg')),
-    pageColors(),
     precompress(),
     serviceWorker(here('web/serviceWorker.ts')),
   ],

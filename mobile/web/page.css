@@ -1,4 +1,4 @@
-/* The build fills the colour variables from the app's theme. */
+/* main.tsx fills the colour variables from the theme, after the placeholder has shown. */
 @import './fonts.css';
 
 html,
@@ -10,7 +10,6 @@ body,
 
 body {
   overflow: hidden;
-  background: var(--ground);
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
 }
@@ -71,7 +70,7 @@ textarea {
   height: 80px;
   margin-top: 12px;
   border-radius: 12px;
-  background: var(--field);
+  background: #f3f3f3;
 }
 
 .placeholder > div:first-child {

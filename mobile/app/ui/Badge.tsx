@@ -1,5 +1,6 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
+import {textSize} from '../styles/textSize';
 import {colors, radius, space} from '../styles/theme';
 import {Text} from './Text';
 
@@ -25,7 +26,7 @@ export function Badge({count, style}: Props) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 20,
+    minWidth: textSize(20),
     paddingHorizontal: space.xs + 1,
     paddingVertical: 2,
     borderRadius: radius.pill,

@@ -54,13 +54,20 @@ export function Screen({
     paddingBottom: defaults.hasTabBar ? 0 : insets.bottom,
   };
   return (
-    <View style={[layout.fill, styles[ground], clearOfEdges]}>
+    <View role="main" style={[layout.fill, styles[ground], clearOfEdges]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <TopBar {...bar} wide={wide} onBack={bar.onBack ?? defaults.onBack} />
         {defaults.banner}
         {banner}
-        {header ? <View style={[column, styles.header]}>{header}</View> : null}
-        <View role="main" style={layout.fill}>
+        {header ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.headerRoom}
+            contentContainerStyle={[column, styles.header]}>
+            {header}
+          </ScrollView>
+        ) : null}
+        <View style={layout.fill}>
           {scroll ? (
             <ScrollView
               ref={scrollRef}
@@ -92,6 +99,8 @@ export function Screen({
 const styles = StyleSheet.create({
   plain: {backgroundColor: colors.ground},
   backdrop: {backgroundColor: colors.backdrop},
+  // Large text would otherwise leave no room for the content.
+  headerRoom: {flexGrow: 0, flexShrink: 0, maxHeight: '45%'},
   header: {paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm},
   end: {paddingBottom: space.xxl},
   fabLayer: {position: 'absolute', height: '100%', pointerEvents: 'box-none'},

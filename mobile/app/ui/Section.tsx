@@ -3,6 +3,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {layout} from '../styles/layout';
 import {space} from '../styles/theme';
+import {useIsCramped} from '../styles/useIsCramped';
 import type {Action} from './action';
 import {Text} from './Text';
 import {TextLink} from './TextLink';
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function Section({title, action, children, style}: Props) {
+  const isCramped = useIsCramped();
   return (
     <View style={[layout.stack, style]}>
       <View style={styles.header}>
@@ -22,7 +24,7 @@ export function Section({title, action, children, style}: Props) {
           {title}
         </Text>
         {action && (
-          <View style={styles.action}>
+          <View style={isCramped ? layout.shrink : styles.action}>
             <TextLink {...action} />
           </View>
         )}

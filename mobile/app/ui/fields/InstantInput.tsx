@@ -59,5 +59,5 @@ export function InstantInput({
 
 const styles = StyleSheet.create({
   day: {flexGrow: 3, flexBasis: textSize(160)},
-  time: {flexGrow: 1, flexBasis: textSize(130)},
+  time: {flexGrow: 1, flexBasis: textSize(145)},
 });

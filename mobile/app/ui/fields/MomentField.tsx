@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useUiTexts} from '../../locales/ui';
-import {layout} from '../../styles/layout';
-import {IconButton} from '../IconButton';
+import {space} from '../../styles/theme';
+import {TextLink} from '../TextLink';
 import {FieldFrame} from './FieldFrame';
 import type {MomentInputProps} from './momentInput';
 import {useField, type FieldProps} from './useField';
@@ -22,29 +22,30 @@ export function MomentField<Values extends FieldValues, Output, Value>({
   const t = useUiTexts();
   const {value, onChange, ref, error} = useField(control, name);
   const {label, optional} = frame;
+  const clear = optional && value !== null && (
+    <View style={styles.clear}>
+      <TextLink
+        label={t('clear')}
+        disabled={disabled}
+        onPress={() => onChange(null)}
+      />
+    </View>
+  );
   return (
-    <FieldFrame {...frame} error={error}>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          {children({
-            label,
-            value: value as Value | null,
-            onChange,
-            ref,
-            disabled,
-            invalid: !!error,
-          })}
-        </View>
-        {optional && value !== null && (
-          <IconButton
-            icon="close"
-            tone="muted"
-            label={t('clear')}
-            disabled={disabled}
-            onPress={() => onChange(null)}
-          />
-        )}
-      </View>
+    <FieldFrame {...frame} error={error} aside={clear}>
+      {children({
+        label,
+        value: value as Value | null,
+        onChange,
+        ref,
+        disabled,
+        invalid: !!error,
+      })}
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // The link keeps its touch height without moving the input when it appears.
+  clear: {marginVertical: -space.lg},
+});
