@@ -1,17 +1,17 @@
-export const TARGET_TYPES = [
-  'village',
-  'entry',
+/** What the operator may point a push at. */
+export const PUSH_TARGET_TYPES = [
   'event',
   'announcement',
+  'entry',
   'deal',
   'poll',
   'lostfound',
-  'classified',
-  'conversation',
-  'queue',
 ] as const;
 
-export type TargetType = (typeof TARGET_TYPES)[number];
+export type PushTargetType = (typeof PUSH_TARGET_TYPES)[number];
+
+export type TargetType =
+  PushTargetType | 'village' | 'classified' | 'conversation' | 'queue';
 
 /** What a notification opens, such as `event:<id>`. */
 export type Target = `${TargetType}:${string}`;
@@ -28,8 +28,26 @@ const SECTIONS: Record<Exclude<TargetType, 'village'>, string> = {
   queue: 'console',
 };
 
+export function readTarget(target: Target): {type: TargetType; id: string} {
+  const [type, id] = target.split(':') as [TargetType, string];
+  return {type, id};
+}
+
 /** The link that opens a target, in a browser and in the phone app alike. */
 export function pathOf(slug: string, target: Target): string {
-  const [type, id] = target.split(':') as [TargetType, string];
+  const {type, id} = readTarget(target);
   return type === 'village' ? `/${slug}` : `/${slug}/${SECTIONS[type]}/${id}`;
+}
+
+/** Where a tap leads: with no target, to the list that holds the whole text. */
+export function pathToOpen(notification: {
+  village: string;
+  target: Target | null;
+}): string {
+  const {village, target} = notification;
+  return target ? pathOf(village, target) : `/${village}/notifications`;
+}
+
+export function topicsPath(slug: string): string {
+  return `/${slug}/topics`;
 }

@@ -1,4 +1,4 @@
-import {entryTopic} from '@village/contract/notifications/topics';
+import {entryTopic, type Topic} from '@village/contract/notifications/topics';
 
 import type {Db} from '../db/tables';
 
@@ -23,6 +23,15 @@ export async function followerCount(
         .as('count'),
     )
     .where('subscriptions.audience', '=', entryTopic(entry))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function deviceCount(db: Db, topic: Topic): Promise<number> {
+  const {count} = await db
+    .selectFrom('subscriptions')
+    .select(({fn}) => fn.countAll<number>().as('count'))
+    .where('audience', '=', topic)
     .executeTakeFirstOrThrow();
   return count;
 }
