@@ -13,14 +13,15 @@ const DURATION_MS = 180;
 export function SlideUp({style, ...rest}: ViewProps) {
   const [offset] = useState(() => new Animated.Value(DISTANCE));
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isStill =>
-      Animated.timing(offset, {
+    const slide = Animated.timing(offset, {
         toValue: 0,
-        duration: isStill ? 0 : DURATION_MS,
+        duration: DURATION_MS,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: Platform.OS !== 'web',
-      }).start(),
-    );
+      });
+ slide.start();
+ AccessibilityInfo.isReduceMotionEnabled().then(isStill => isStill && offset.setValue(0));
+ return () => slide.stop();
   }, [offset]);
   return (
     <Animated.View
