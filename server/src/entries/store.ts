@@ -45,11 +45,11 @@ export async function requireEntry(
 }
 
 export async function ensureRoomFor(
-  trx: Trx,
+  db: Db,
   village: string,
   added: number,
 ): Promise<void> {
-  const {count} = await liveEntries(trx, village)
+  const {count} = await liveEntries(db, village)
     .select(eb => eb.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   if (count + added > MAX_ENTRIES_PER_VILLAGE) {

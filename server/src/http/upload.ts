@@ -1,3 +1,4 @@
+import type {MultipartFile} from '@fastify/multipart';
 import type {FastifyRequest} from 'fastify';
 
 import {unreadable} from './failures';
@@ -10,10 +11,12 @@ export interface Upload {
   fields: Record<string, string>;
 }
 
-export async function readUpload(
+/** Hands the request's file to `take`, which must read it to its end. */
+export async function receiveUpload<Taken>(
   request: FastifyRequest,
   maxMegabytes: number,
-): Promise<Upload> {
+  take: (file: MultipartFile) => Promise<Taken>,
+): Promise<Taken> {
   const fileSize = maxMegabytes * 1024 * 1024;
   const overLimit = tooLarge({
     fr: `Ce fichier dépasse ${maxMegabytes} Mo.`,
@@ -34,7 +37,22 @@ export async function readUpload(
   if (!file) {
     throw invalid('file', {fr: 'Joignez un fichier.', en: 'Attach a file.'});
   }
-  const bytes = await file.toBuffer().catch(refuse);
+  const taken = await take(file).catch(refuse);
+  if (file.file.truncated) {
+    throw overLimit;
+  }
+  return taken;
+}
+
+export async function readUpload(
+  request: FastifyRequest,
+  maxMegabytes: number,
+): Promise<Upload> {
+  const [file, bytes] = await receiveUpload(
+    request,
+    maxMegabytes,
+    async part => [part, await part.toBuffer()] as const,
+  );
   const fields = Object.values(file.fields)
     .flat()
     .flatMap(part =>

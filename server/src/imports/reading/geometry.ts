@@ -1,0 +1,35 @@
+import type {Position} from '@village/contract/villages/distance';
+
+export const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** A GeoJSON point, or the middle of the box around any other shape. */
+export function centreOf(geometry: unknown): Position | null {
+  if (!isRecord(geometry) || !Array.isArray(geometry.coordinates)) {
+    return null;
+  }
+  const box = {
+    west: Infinity,
+    east: -Infinity,
+    south: Infinity,
+    north: -Infinity,
+  };
+  const pending: unknown[] = [geometry.coordinates];
+  for (const item of pending) {
+    if (!Array.isArray(item)) {
+      continue;
+    }
+    if (Array.isArray(item[0])) {
+      item.forEach(child => pending.push(child));
+    } else {
+      const [lng, lat] = [parseFloat(item[0]), parseFloat(item[1])];
+      box.west = Math.min(box.west, lng);
+      box.east = Math.max(box.east, lng);
+      box.south = Math.min(box.south, lat);
+      box.north = Math.max(box.north, lat);
+    }
+  }
+  const lat = (box.south + box.north) / 2;
+  const lng = (box.west + box.east) / 2;
+  return Number.isFinite(lat + lng) ? {lat, lng} : null;
+}
