@@ -1,3 +1,5 @@
+import {clearInterval, setInterval} from 'node:timers';
+
 import {HEARTBEAT_MS} from '@village/contract/notifications/device';
 import type {FastifyReply} from 'fastify';
 
