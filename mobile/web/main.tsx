@@ -5,6 +5,7 @@ import {currentLanguage} from '../app/locales/i18n';
 import {startCrashReports} from '../app/services/crashReports/crashReports';
 import {colors} from '../app/styles/theme';
 import {keepAppOffline} from './keepAppOffline';
+import {linkManifest} from './linkManifest';
 import {pressOnSpace} from './pressOnSpace';
 
 startCrashReports();
@@ -17,4 +18,5 @@ for (const [name, color] of Object.entries(colors)) {
 document.addEventListener('keydown', pressOnSpace);
 
 createRoot(document.getElementById('root')!).render(<App />);
+linkManifest();
 keepAppOffline();

@@ -14,14 +14,16 @@ export function SlideUp({style, ...rest}: ViewProps) {
   const [offset] = useState(() => new Animated.Value(DISTANCE));
   useEffect(() => {
     const slide = Animated.timing(offset, {
-        toValue: 0,
-        duration: DURATION_MS,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
-      });
- slide.start();
- AccessibilityInfo.isReduceMotionEnabled().then(isStill => isStill && offset.setValue(0));
- return () => slide.stop();
+      toValue: 0,
+      duration: DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    slide.start();
+    AccessibilityInfo.isReduceMotionEnabled().then(
+      isStill => isStill && offset.setValue(0),
+    );
+    return () => slide.stop();
   }, [offset]);
   return (
     <Animated.View
