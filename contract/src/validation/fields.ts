@@ -151,3 +151,15 @@ export function inOrder(first: string, last: string): Joi.CustomValidator {
         )
       : value;
 }
+
+/**
+ * The body of a PATCH: any of the schema's fields, with no defaults. Rules that
+ * span fields are left for the whole record, once the changes are merged in.
+ */
+export function changesOf<Input>(
+  schema: Joi.ObjectSchema<Input>,
+): Joi.ObjectSchema<Partial<Input>> {
+  const names = Object.keys(schema.describe().keys);
+  const fields = names.map(name => [name, schema.extract(name).optional()]);
+  return Joi.object(Object.fromEntries(fields)).prefs({noDefaults: true});
+}
