@@ -1,3 +1,4 @@
 import type {Feature} from '../feature';
+import {numberRoutes} from './routes';
 
-export const numbers: Feature = {};
+export const numbers: Feature = {routes: numberRoutes};
