@@ -17,6 +17,8 @@ import {configure} from '../mobile/configure/configure';
 const MOBILE = path.join(__dirname, '../mobile');
 const MODULES = path.join(__dirname, '../node_modules');
 const scratch = mkdtempSync(path.join(tmpdir(), 'native-'));
+// Where Metro can see it, and apart from the app that the developer has chosen.
+const generated = path.join(MOBILE, 'generated/checked');
 
 const LINKED = [
   '@notifee/react-native',
@@ -55,8 +57,7 @@ async function run(command, ...args) {
       CI: '1',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      // Leaves alone the app that the developer has chosen.
-      VILLAGE_SETTINGS: path.join(scratch, 'generated/settings.json'),
+      VILLAGE_SETTINGS: path.join(generated, 'settings.json'),
     },
     maxBuffer: 256 * 1024 * 1024,
   });
@@ -66,12 +67,12 @@ async function run(command, ...args) {
 const tool = (name, ...args) => run(path.join(MODULES, '.bin', name), ...args);
 
 beforeAll(() =>
-  configure(
-    path.join(MOBILE, 'villages/valmoulin.json'),
-    path.join(scratch, 'generated'),
-  ),
+  configure(path.join(MOBILE, 'villages/valmoulin.json'), generated),
 );
-afterAll(() => rmSync(scratch, {recursive: true}));
+afterAll(() => {
+  rmSync(scratch, {recursive: true});
+  rmSync(generated, {recursive: true});
+});
 
 test('Expo finds no duplicate or conflicting native module', async () => {
   expect(await tool('expo-modules-autolinking', 'verify')).toMatch(
