@@ -100,6 +100,6 @@ test('no e-mail address, query or token survives in a text', () => {
 
 test('names from the code stay readable', () => {
   const message =
-    'navigation.getParent is not a function in DirectoryEntryDetailScreen';
+    'Error #185: navigation.getParent is not a function in DirectoryEntryDetailScreen';
   expect(scrubText(message)).toBe(message);
 });

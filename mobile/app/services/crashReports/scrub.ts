@@ -1,7 +1,7 @@
 import type {ErrorEvent, Exception} from '@sentry/react-native';
 
 const LONGEST_TEXT = 1000;
-const QUERY = /[?#]\S+/g;
+const QUERY = /(\S)[?#]\S+/g;
 const EMAIL = /\S*(?:@|%40)\S*/gi;
 /** Tokens and one-time links are long runs with no space; so are record ids. */
 const SECRET = /[\w.~+=-]{20,}/g;
@@ -9,7 +9,7 @@ const SECRET = /[\w.~+=-]{20,}/g;
 export function scrubText(text: string): string {
   return text
     .slice(0, LONGEST_TEXT)
-    .replace(QUERY, '')
+    .replace(QUERY, '$1')
     .replace(EMAIL, '[e-mail]')
     .replace(SECRET, run => (isCodeName(run) ? run : '[hidden]'));
 }
