@@ -16,6 +16,10 @@ export type Translate<Texts> = (
 
 const LANGUAGES: Language[] = ['fr', 'en'];
 
+/** French puts a space before "?" and inside « », where a line must not break. */
+const keepPunctuationAttached = (text: string) =>
+  text.replace(/ (?=[?!:;»])/g, '\u00a0').replace(/« /g, '«\u00a0');
+
 /**
  * Registers one feature's texts and returns the hook that reads them. They
  * load with the screens that import them. Outside components, use `.t`.
@@ -27,7 +31,7 @@ export function defineTexts<Texts extends Record<string, Localised>>(
   for (const language of LANGUAGES) {
     const bundle = Object.entries(texts).map(([key, text]) => [
       key,
-      text[language],
+      keepPunctuationAttached(text[language]),
     ]);
     i18n.addResourceBundle(language, namespace, Object.fromEntries(bundle));
   }

@@ -17,11 +17,8 @@ const config: ToastConfig = {
 /** Each overlay has its own, since nothing can be drawn above a phone's modal. */
 export function Toaster() {
   const insets = useSafeAreaInsets();
-  // A toast moves up into a sheet that opens, and outlives one that closes.
-  useEffect(() => {
-    resumeToast();
-    return resumeToast;
-  }, []);
+  // A toast outlives the sheet that it appeared in.
+  useEffect(() => resumeToast, []);
   return (
     <Toast
       config={config}
