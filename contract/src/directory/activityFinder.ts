@@ -1,4 +1,7 @@
 import type {Day} from '../api';
+import {TITLE_WEIGHT} from '../search/postings';
+import {readQuery} from '../search/query';
+import {createIndex} from '../search/textIndex';
 import type {Activity, Entry, VolunteerCall} from './entry';
 
 /** Null leaves a criterion out. Monday is weekday 0. */
@@ -26,6 +29,20 @@ export function activitiesFor(
       (age === null ||
         ((activity.minAge ?? age) <= age && age <= (activity.maxAge ?? age))),
   );
+}
+
+/** Those whose name answers a word of a search, to show why a club was found. */
+export function activitiesNamedIn(
+  activities: Activity[],
+  query: string,
+): Activity[] {
+  const index = createIndex(activities, ({name}) => [
+    {text: name, weight: TITLE_WEIGHT},
+  ]);
+  const hits = [query, ...readQuery(query).required]
+    .map(text => index.search(text))
+    .find(found => found.length > 0);
+  return hits?.map(hit => hit.item) ?? [];
 }
 
 /** The calls that have not ended; the last day counts. */

@@ -1,0 +1,61 @@
+import {formatPhone} from '@village/contract/validation/phone';
+
+import {useEntryTexts} from '../../../locales/entry';
+import {openWebPage} from '../../../services/device/browser';
+import {copyText} from '../../../services/device/clipboard';
+import {callNumber} from '../../../services/device/dialer';
+import {writeEmail} from '../../../services/device/mail';
+import {LabelValue} from '../../../ui/LabelValue';
+import {Text} from '../../../ui/Text';
+import {TextLink} from '../../../ui/TextLink';
+import {networkOf, shortLink} from './links';
+import type {SectionProps} from './sectionProps';
+import {useFullAddress} from './useFullAddress';
+
+export function ContactRows({entry}: SectionProps) {
+  const t = useEntryTexts();
+  const {address, phone, email, website, socialLinks} = entry;
+  const fullAddress = useFullAddress(address);
+
+  if (![address, phone, email, website, ...socialLinks].some(Boolean)) {
+    return <Text tone="muted">{t('noContact')}</Text>;
+  }
+  const linkRow = (label: string, url: string, key?: number) => (
+    <LabelValue
+      key={key}
+      label={label}
+      value={shortLink(url)}
+      onPress={() => openWebPage(url)}
+    />
+  );
+  return (
+    <>
+      {address !== '' && (
+        <LabelValue label={t('address')} value={address}>
+          <TextLink
+            label={t('copyAddress')}
+            onPress={() => copyText(fullAddress)}
+          />
+        </LabelValue>
+      )}
+      {phone && (
+        <LabelValue
+          label={t('phone')}
+          value={formatPhone(phone)}
+          onPress={() => callNumber(phone)}
+        />
+      )}
+      {email && (
+        <LabelValue
+          label={t('email')}
+          value={email}
+          onPress={() => writeEmail(email)}
+        />
+      )}
+      {website && linkRow(t('website'), website)}
+      {socialLinks.map((url, index) =>
+        linkRow(networkOf(url) ?? t('social'), url, index),
+      )}
+    </>
+  );
+}

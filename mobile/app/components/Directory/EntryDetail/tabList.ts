@@ -1,0 +1,18 @@
+import type {Entry} from '@village/contract/directory/entry';
+import type {Localised} from '@village/contract/language';
+import type {ComponentType} from 'react';
+
+import {InfoTab} from './InfoTab';
+import type {SectionProps} from './sectionProps';
+
+interface EntryTab {
+  id: string;
+  label: Localised;
+  Content: ComponentType<SectionProps>;
+  /** Without it, every entry has the tab. */
+  isFor?(entry: Entry): boolean;
+}
+
+export const ENTRY_TABS: EntryTab[] = [
+  {id: 'info', label: {fr: 'Infos', en: 'Info'}, Content: InfoTab},
+];

@@ -1,0 +1,48 @@
+import {
+  GROUP_IDS,
+  GROUP_LABELS,
+  type GroupId,
+} from '@village/contract/directory/categoryGroups';
+
+import {useVillage} from '../../common/useVillage';
+import {useDirectoryTexts} from '../../locales/directory';
+import {useLanguage} from '../../locales/useLanguage';
+import {Chip} from '../../ui/Chip';
+import {ChipRow} from '../../ui/ChipRow';
+import type {FilterProps} from './filters';
+
+interface Props extends FilterProps {
+  groups: GroupId[];
+}
+
+export function FilterChips({filters, onChange, groups}: Props) {
+  const t = useDirectoryTexts();
+  const language = useLanguage();
+  const {neighbours} = useVillage();
+
+  const toggle = (name: 'openNow' | 'favourites' | 'nearby') => (
+    <Chip
+      label={t(name)}
+      selected={filters[name]}
+      onPress={() => onChange({[name]: !filters[name]})}
+    />
+  );
+
+  return (
+    <ChipRow key={filters.kind} label={t('filters')}>
+      {filters.kind === 'merchant' && toggle('openNow')}
+      {toggle('favourites')}
+      {neighbours.length > 0 && toggle('nearby')}
+      {GROUP_IDS.filter(id => id === filters.group || groups.includes(id)).map(
+        id => (
+          <Chip
+            key={id}
+            label={GROUP_LABELS[id][language]}
+            selected={id === filters.group}
+            onPress={() => onChange({group: id === filters.group ? null : id})}
+          />
+        ),
+      )}
+    </ChipRow>
+  );
+}

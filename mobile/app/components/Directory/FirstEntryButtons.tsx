@@ -1,0 +1,28 @@
+import type {EntryKind} from '@village/contract/directory/entry';
+
+import {useSlug} from '../../common/useSlug';
+import {WriteButton} from '../../common/WriteButton';
+import {useDirectoryTexts} from '../../locales/directory';
+import {useGo} from '../../navigation/useGo';
+
+/** The operator's two ways to fill an empty directory. */
+export function FirstEntryButtons({kind}: {kind?: EntryKind}) {
+  const t = useDirectoryTexts();
+  const go = useGo();
+  const slug = useSlug();
+  return (
+    <>
+      <WriteButton
+        icon="plus"
+        label={t('addEntry')}
+        onPress={() => go.push('EntryForm', {kind})}
+      />
+      <WriteButton
+        variant="outline"
+        icon="file-upload-outline"
+        label={t('importFile')}
+        onPress={() => go.open(`/${slug}/console/import`)}
+      />
+    </>
+  );
+}

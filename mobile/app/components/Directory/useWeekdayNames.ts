@@ -1,0 +1,10 @@
+import {useFormat} from '../../common/useFormat';
+import {useVillage} from '../../common/useVillage';
+
+/** Monday first, each with a capital. */
+export function useWeekdayNames(): string[] {
+  const format = useFormat(useVillage().clock);
+  return Array.from({length: 7}, (_, weekday) =>
+    format.weekday(weekday).replace(/^./, first => first.toUpperCase()),
+  );
+}
