@@ -1,3 +1,4 @@
-import type {Feature} from '../feature';
+import {postFeature} from '../posts/postFeature';
+import {adKind} from './adKind';
 
-export const classifieds: Feature = {};
+export const classifieds = postFeature(adKind);

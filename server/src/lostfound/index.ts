@@ -1,3 +1,11 @@
 import type {Feature} from '../feature';
+import {postFeature} from '../posts/postFeature';
+import {matchRoutes} from './matchRoutes';
+import {reportKind} from './reportKind';
+import {sightingRoutes} from './sightingRoutes';
+import {removeSightings} from './sightingStore';
 
-export const lostfound: Feature = {};
+export const lostfound: Feature = {
+  ...postFeature(reportKind, matchRoutes, sightingRoutes),
+  forgetUser: (trx, authorId) => removeSightings(trx, {authorId}),
+};

@@ -1,3 +1,5 @@
+import {normaliseChip} from '@village/contract/lostfound/chip';
+
 const GAP = String.raw`[\s.\-]{0,3}`;
 const digits = (count: string) => String.raw`\d(?:${GAP}\d){${count}}(?!\d)`;
 const after = (cue: string) => String.raw`(?<=(?:${cue})[^\d]{0,40})`;
@@ -18,10 +20,6 @@ const NUMBERS = new RegExp(
 );
 const MASK = '•••';
 const SHORTEST_ID = 5;
-
-export function normaliseChip(typed: string): string {
-  return typed.toUpperCase().replace(/[^A-Z\d]/g, '');
-}
 
 /** Every chip or tattoo number typed in a text, normalised. */
 export function findChips(text: string): string[] {

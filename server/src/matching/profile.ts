@@ -1,5 +1,6 @@
+import {normaliseChip} from '@village/contract/lostfound/chip';
 import type {Colour, Subject} from '@village/contract/lostfound/details';
-import {findChips, hideChips, normaliseChip} from './chip';
+import {findChips, hideChips} from './chip';
 import {LEXICONS} from './lexicon/lexicon';
 import {readColours} from './reading/colours';
 import {applyContext} from './reading/context';
