@@ -30,7 +30,7 @@ export async function deleteAccount(body: {password: string}): Promise<void> {
   leaveAccount();
 }
 
-/** Works offline too; the server is told when it can be reached. */
+/** Works offline too: the device then only forgets its tokens. */
 export async function signOut(): Promise<void> {
   if (!store.getState().connection.isOffline) {
     await Promise.allSettled([...partingTasks].map(task => task()));

@@ -5,6 +5,8 @@ import {BrokenScreen} from './BrokenScreen';
 
 interface Props {
   children: ReactNode;
+  /** For what draws nothing: the fault is only reported. */
+  silent?: boolean;
 }
 
 /** Keeps a fault inside its screen, so that the rest of the app goes on. */
@@ -22,10 +24,8 @@ export class ErrorBoundary extends Component<Props> {
   retry = () => this.setState({hasFailed: false});
 
   override render() {
-    return this.state.hasFailed ? (
-      <BrokenScreen onRetry={this.retry} />
-    ) : (
-      this.props.children
-    );
+    return this.state.hasFailed
+      ? !this.props.silent && <BrokenScreen onRetry={this.retry} />
+      : this.props.children;
   }
 }

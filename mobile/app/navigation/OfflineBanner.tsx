@@ -1,3 +1,4 @@
+import type {Clock} from '@village/contract/time/clock';
 import {StyleSheet, View} from 'react-native';
 
 import {useFormat} from '../common/useFormat';
@@ -6,15 +7,16 @@ import {useCommonTexts} from '../locales/common';
 import {colors, space} from '../styles/theme';
 import {Icon} from '../ui/Icon';
 import {Text} from '../ui/Text';
-import type {Clock} from '@village/contract/time/clock';
 
 interface Props {
-  clock: Clock;
+  clock?: Clock;
   /** The date of the oldest data on the screen. */
   savedAt?: number;
 }
 
-export function OfflineBanner({clock, savedAt}: Props) {
+const UTC: Clock = [];
+
+export function OfflineBanner({clock = UTC, savedAt}: Props) {
   const t = useCommonTexts();
   const format = useFormat(clock);
   const now = useNow();

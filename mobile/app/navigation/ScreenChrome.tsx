@@ -38,11 +38,13 @@ export function ScreenChrome({screen, savedAt, isTab, children}: Props) {
       onBack: isBottom ? undefined : go.back,
       hasTabBar: isTab,
       wide: screen.wide,
-      banner: village && (
+      banner: (
         <>
-          {home && home !== village.slug && <VisitBar village={village.name} />}
+          {village && home && home !== village.slug && (
+            <VisitBar village={village.name} />
+          )}
           {isOffline && (
-            <OfflineBanner clock={village.clock} savedAt={savedAt} />
+            <OfflineBanner clock={village?.clock} savedAt={savedAt} />
           )}
         </>
       ),

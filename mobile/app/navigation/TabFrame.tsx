@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 
 import {layout} from '../styles/layout';
@@ -16,18 +16,26 @@ interface Props {
 
 export function TabFrame({screen, slug, params, routeKey}: Props) {
   const withSlug = useMemo(() => ({...params, slug}), [params, slug]);
+  const isFocused = useIsFocused();
+  // Under a link's screen, the tab waits: the network is left to what is in view.
+  const [wasSeen, setWasSeen] = useState(isFocused);
+  if (isFocused && !wasSeen) {
+    setWasSeen(true);
+  }
   // A browser only stacks the other tabs behind, where the keyboard finds them.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isHidden = !isFocused && Platform.OS === 'web';
 
   return (
-    <View style={isHidden ? styles.hidden : layout.fill}>
-      <ScreenFrame
-        screen={screen}
-        params={withSlug}
-        routeKey={routeKey}
-        isTab
-      />
-    </View>
+    wasSeen && (
+      <View style={isHidden ? styles.hidden : layout.fill}>
+        <ScreenFrame
+          screen={screen}
+          params={withSlug}
+          routeKey={routeKey}
+          isTab
+        />
+      </View>
+    )
   );
 }
 

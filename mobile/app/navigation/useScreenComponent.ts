@@ -4,7 +4,7 @@ import type {ScreenSpec} from './feature';
 
 const loaded = new Map<ScreenSpec, ComponentType<object>>();
 
-export async function loadScreen(screen: ScreenSpec): Promise<void> {
+async function loadScreen(screen: ScreenSpec): Promise<void> {
   loaded.set(screen, await screen.load());
 }
 

@@ -18,7 +18,7 @@ function probe(): void {
 /** Refreshes the screens on waking and reconnecting, and clears the banner. */
 export function useConnectionWatch(): void {
   const isOffline = useIsOffline();
-  const wasOffline = useRef(false);
+  const recovery = useRef({isDue: false, notBefore: 0});
 
   useEffect(() => {
     const waking = AppState.addEventListener('change', state => {
@@ -40,13 +40,24 @@ export function useConnectionWatch(): void {
   }, []);
 
   useEffect(() => {
-    if (wasOffline.current && !isOffline) {
-      refreshReads();
-    }
-    wasOffline.current = isOffline;
     if (isOffline) {
+      recovery.current.isDue = true;
       const timer = setInterval(probe, PROBE_EVERY_MS);
       return () => clearInterval(timer);
+    }
+    if (recovery.current.isDue) {
+      // Spaced out, or one call that keeps failing would refresh all in a loop.
+      const timer = setTimeout(
+        () => {
+          recovery.current = {
+            isDue: false,
+            notBefore: Date.now() + PROBE_EVERY_MS,
+          };
+          refreshReads();
+        },
+        Math.max(0, recovery.current.notBefore - Date.now()),
+      );
+      return () => clearTimeout(timer);
     }
   }, [isOffline]);
 }

@@ -16,7 +16,7 @@ interface Props {
   onRemove(): void;
 }
 
-const SIDE = 104;
+const SIDE = 112;
 
 export function PhotoSlot({number, url, isSending, onRetry, onRemove}: Props) {
   const t = useFormTexts();

@@ -37,8 +37,8 @@ export type ApiForm<Values extends FieldValues> = UseFormReturn<Values> & {
   send(): Promise<void>;
   isSending: boolean;
   draft: Draft;
-  /** True while `onDone` runs, which may then leave with no question asked. */
-  isFinishing(): boolean;
+  /** The server has what the form holds, so leaving it loses nothing. */
+  isSent(): boolean;
 };
 
 function inLanguage(faults: FieldFaults = {}): Record<string, string> {
@@ -58,7 +58,7 @@ export function useApiForm<Values extends FieldValues, Body, Reply>(
   const form: UseFormReturn<Values> = useForm<Values>({
     defaultValues: options.defaultValues as DefaultValues<Values> | undefined,
     values: options.values,
-    resetOptions: {keepDirtyValues: true, keepErrors: true},
+    resetOptions: options.values && {keepDirtyValues: true, keepErrors: true},
     resolver(values) {
       const messages = inLanguage(validate(values).faults);
       const errors: FieldErrors<Values> = {};
@@ -73,6 +73,8 @@ export function useApiForm<Values extends FieldValues, Body, Reply>(
   const draft = useDraft(form, options.draft);
   const [isSending, setIsSending] = useState(false);
   const step = useRef<'idle' | 'sending' | 'finishing'>('idle');
+
+  const lastSent = useRef<string>(undefined);
 
   function showRefusal(messages: Record<string, string>): void {
     const faults = placeFaults(form.control, messages);
@@ -96,7 +98,7 @@ export function useApiForm<Values extends FieldValues, Body, Reply>(
       const reply = await submit(checked.value, draft.requestId());
       step.current = 'finishing';
       draft.discard();
-      form.reset(values, {keepDirtyValues: false, keepErrors: false});
+      lastSent.current = JSON.stringify(values);
       onDone?.(reply);
     } catch (error) {
       const fields = error instanceof ApiError ? error.fields : undefined;
@@ -116,9 +118,9 @@ export function useApiForm<Values extends FieldValues, Body, Reply>(
     setIsSending(true);
     try {
       if (await settleUploads(form.control)) {
-        await form.handleSubmit(sendValues, () =>
-          sendValues(form.getValues()),
-        )();
+        // Marks the faulty fields, which from now on are checked as they are typed.
+        await form.handleSubmit(() => undefined)();
+        await sendValues(form.getValues());
       } else {
         showToast(useFormTexts.t('uploadFailed'), {tone: 'danger'});
       }
@@ -136,6 +138,8 @@ export function useApiForm<Values extends FieldValues, Body, Reply>(
     send,
     isSending,
     draft,
-    isFinishing: () => step.current === 'finishing',
+    isSent: () =>
+      step.current === 'finishing' ||
+      lastSent.current === JSON.stringify(form.getValues()),
   };
 }

@@ -43,19 +43,26 @@ export function useDraft<Values extends FieldValues>(
     if (!shelf) {
       return;
     }
+    const blank = JSON.stringify(getValues());
     const saved = readPreference(shelf);
     if (saved) {
       requestId.current = saved.requestId;
       reset({...getValues(), ...saved.values}, {keepDefaultValues: true});
       setIsRestored(true);
     }
+    let last = JSON.stringify(getValues());
     return subscribe({
       formState: {values: true},
-      callback: ({name: changed, values}) => {
-        if (changed) {
+      callback({values}) {
+        const json = JSON.stringify(values);
+        if (json !== last) {
+          last = json;
           // A copy, as the store freezes what the form goes on changing.
-          const copy: Values = JSON.parse(JSON.stringify(values));
-          writePreference(shelf, {values: copy, requestId: requestId.current});
+          const draft = {
+            values: JSON.parse(json),
+            requestId: requestId.current,
+          };
+          writePreference(shelf, json === blank ? null : draft);
         }
       },
     });

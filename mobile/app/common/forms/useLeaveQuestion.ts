@@ -7,8 +7,6 @@ import {useFormTexts} from '../../locales/forms';
 import {useConfirm} from '../../ui/useConfirm';
 import type {ApiForm} from './useApiForm';
 
-const askBrowser = (event: Event) => event.preventDefault();
-
 /** Asks before typed text is lost by going back, or by closing a browser's tab. */
 export function useLeaveQuestion<Values extends FieldValues>(
   form: ApiForm<Values>,
@@ -17,7 +15,7 @@ export function useLeaveQuestion<Values extends FieldValues>(
   const t = useFormTexts();
   const confirm = useConfirm();
   const navigation = useNavigation();
-  // `dirtyFields` is read so that the form tracks which fields to spare.
+  // `isDirty` alone is also true of a field that merely has no default value.
   const {isDirty, dirtyFields} = useFormState({control: form.control});
   const hasTyped =
     enabled &&
@@ -26,7 +24,7 @@ export function useLeaveQuestion<Values extends FieldValues>(
 
   usePreventRemove(hasTyped, async ({data}) => {
     const mayLeave =
-      form.isFinishing() ||
+      form.isSent() ||
       (await confirm({
         title: t('leaveTitle'),
         message: t('leaveMessage'),
@@ -42,8 +40,10 @@ export function useLeaveQuestion<Values extends FieldValues>(
 
   useEffect(() => {
     if (hasTyped && Platform.OS === 'web') {
+      const askBrowser = (event: Event) =>
+        form.isSent() || event.preventDefault();
       window.addEventListener('beforeunload', askBrowser);
       return () => window.removeEventListener('beforeunload', askBrowser);
     }
-  }, [hasTyped]);
+  }, [form, hasTyped]);
 }

@@ -1,8 +1,11 @@
+import {View} from 'react-native';
+
 import {SignInButtons} from '../../auth/SignInButtons';
 import {useFreshUser} from '../../auth/useFreshUser';
 import {useAccountTexts} from '../../locales/account';
 import {useGuestTexts} from '../../locales/guest';
 import {MenuRows} from '../../navigation/MenuRows';
+import {layout} from '../../styles/layout';
 import {Card} from '../../ui/Card';
 import {Screen} from '../../ui/Screen';
 import {Text} from '../../ui/Text';
@@ -25,8 +28,10 @@ export function AccountScreen() {
         />
       ) : (
         <Card variant="detail">
-          <Text>{guest('why')}</Text>
-          <SignInButtons />
+          <View style={layout.stack}>
+            <Text>{guest('why')}</Text>
+            <SignInButtons />
+          </View>
         </Card>
       )}
       <MenuRows place="account" />

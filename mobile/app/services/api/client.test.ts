@@ -64,6 +64,16 @@ test('the refresh uses the token that another tab has stored since', async () =>
   });
 });
 
+test('a call is never sent again under another account', async () => {
+  const paul = aSession(3, {userId: 'paul'});
+  const calls = answerWith(config =>
+    isRefresh(config) ? {data: paul} : refusal(401),
+  );
+  await expect(callApi('PATCH /me', {body: {}})).rejects.toThrow();
+
+  expect(calls.map(({url}) => url)).toEqual(['/me', '/auth/refresh']);
+});
+
 test('a second 401 is the answer', async () => {
   const calls = answerWith(config =>
     isRefresh(config) ? {data: next} : refusal(401),

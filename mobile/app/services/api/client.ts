@@ -6,7 +6,7 @@ import {currentLanguage} from '../../locales/i18n';
 import {reachabilityChanged} from '../../redux/connectionSlice';
 import {store} from '../../redux/store';
 import {reportFailedCall} from '../crashReports/crashReports';
-import {ApiError, toApiError} from './ApiError';
+import {ApiError, ownError, toApiError} from './ApiError';
 import {accessTokenFrom, renewAccessToken, type Renew} from './sessionTokens';
 
 declare module 'axios' {
@@ -14,6 +14,8 @@ declare module 'axios' {
     /** Sends no token, and takes a 401 as the answer. */
     anonymous?: boolean;
     isSecondTry?: boolean;
+    /** Who was signed in when the call was made. */
+    madeBy?: string;
   }
 }
 
@@ -34,6 +36,8 @@ const renew: Renew = async refreshToken =>
 export function freshAccessToken(): Promise<string | null> {
   return accessTokenFrom(renew);
 }
+
+const userId = () => store.getState().account.user?.id;
 
 function noteReachable(reachable: boolean): void {
   if (store.getState().connection.isOffline === reachable) {
@@ -72,7 +76,12 @@ async function recover(cause: AxiosError | ApiError) {
 }
 
 http.interceptors.request.use(async config => {
+  config.madeBy ??= userId();
   const token = config.anonymous ? null : await freshAccessToken();
+  // A refresh can bring the account that has since signed in from another tab.
+  if (token && config.madeBy && config.madeBy !== userId()) {
+    throw ownError('unexpected');
+  }
   config.headers.set('Accept-Language', currentLanguage());
   config.headers.set('Authorization', token && `Bearer ${token}`);
   return config;

@@ -20,6 +20,7 @@ interface Held {
 }
 
 const RENEW_AHEAD_MS = 30_000;
+const REFUSALS = [401, 422];
 
 let held: Promise<Held | null> | undefined;
 let renewal: Promise<string | null> | undefined;
@@ -88,7 +89,7 @@ async function renewOrExpire(renew: Renew): Promise<string | null> {
     }
   } catch (error) {
     // Only a refusal ends the session: never a bad signal or a server fault.
-    if (toApiError(error).status !== 401) {
+    if (!REFUSALS.includes(toApiError(error).status)) {
       throw error;
     }
   }
