@@ -1,5 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {FlatList, View, type FlatListProps} from 'react-native';
 
 import {useCommonTexts} from '../locales/common';
@@ -19,6 +19,8 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
   footer?: ReactNode;
   /** Leaves room for a floating button at the end. */
   aboveFab?: boolean;
+  /** When it changes, as a search or a filter does, the list returns to its top. */
+  topKey?: unknown;
 }
 
 const stacked = (children: ReactNode) =>
@@ -32,12 +34,17 @@ export function ReadingList<Item>({
   header,
   footer,
   aboveFab,
+  topKey,
   ...list
 }: Props<Item>) {
   const t = useCommonTexts();
   const ref = useRef<FlatList<Item>>(null);
   useScrollToTop(ref);
   const refreshControl = usePullToRefresh(reading.refresh);
+
+  useEffect(() => {
+    ref.current?.scrollToOffset({offset: 0, animated: false});
+  }, [topKey]);
 
   const paging = reading.isLoadingMore ? (
     <Spinner />

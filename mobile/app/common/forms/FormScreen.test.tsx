@@ -68,7 +68,9 @@ const input = label => screen.getByLabelText(label);
 const type = (label, text) =>
   act(async () => fireEvent.changeText(input(label), text));
 const press = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', {name})));
+  act(async () => {
+    fireEvent.press(screen.getByRole('button', {name}));
+  });
 const reopen = () => {
   screen.unmount();
   render(app());

@@ -16,7 +16,7 @@ import {currentLanguage} from '../../locales/i18n';
 import {ApiError} from '../../services/api/ApiError';
 import {showFailure} from '../../services/api/showFailure';
 import {showToast} from '../../ui/showToast';
-import {placeFaults} from './placeFaults';
+import {placeFaults, type PlacedFault} from './placeFaults';
 import {settleUploads} from './uploads';
 import {useDraft, type Draft} from './useDraft';
 
@@ -76,6 +76,13 @@ export function useApiForm<Values extends FieldValues, Body, Reply>(
 
   const lastSent = useRef<string>(undefined);
 
+  function toastUnseen(faults: PlacedFault[]): void {
+    const unseen = faults.find(fault => !fault.isShown);
+    if (unseen) {
+      showToast(unseen.message, {tone: 'danger'});
+    }
+  }
+
   function showRefusal(messages: Record<string, string>): void {
     const faults = placeFaults(form.control, messages);
     faults
@@ -83,16 +90,13 @@ export function useApiForm<Values extends FieldValues, Body, Reply>(
       .forEach(({name, message}, index) =>
         form.setError(name as Path<Values>, {message}, {shouldFocus: !index}),
       );
-    const unseen = faults.find(fault => !fault.isShown);
-    if (unseen) {
-      showToast(unseen.message, {tone: 'danger'});
-    }
+    toastUnseen(faults);
   }
 
   async function sendValues(values: Values): Promise<void> {
     const checked = validate(values);
     if (checked.faults) {
-      return showRefusal(inLanguage(checked.faults));
+      return toastUnseen(placeFaults(form.control, inLanguage(checked.faults)));
     }
     try {
       const reply = await submit(checked.value, draft.requestId());

@@ -9,6 +9,9 @@ import {openMapApp} from '../../services/device/mapApp';
 import {Card} from '../../ui/Card';
 import {LabelValue} from '../../ui/LabelValue';
 import {Text} from '../../ui/Text';
+import {OpenStatus} from '../Hours/OpenStatus';
+import {useHoursText} from '../Hours/useHoursText';
+import {WeekTable} from '../Hours/WeekTable';
 
 export function TownHallCard({village}: {village: Village}) {
   const t = useVillageTexts();
@@ -19,11 +22,13 @@ export function TownHallCard({village}: {village: Village}) {
     townHallWebsite: website,
     townHallHours: hours,
   } = village;
+  const opening = useHoursText(hours);
   const showOnMap = () =>
     openMapApp({label: t('townHall'), address: `${address}, ${village.name}`});
 
   return (
     <Card variant="detail">
+      <OpenStatus entry={opening} />
       {address ? (
         <LabelValue label={t('address')} value={address} onPress={showOnMap} />
       ) : null}
@@ -48,7 +53,7 @@ export function TownHallCard({village}: {village: Village}) {
           onPress={() => openWebPage(website)}
         />
       ) : null}
-      {hours ? <LabelValue label={t('hours')} value={hours} /> : null}
+      <WeekTable entry={opening} />
       {![address, phone, email, website, hours].some(Boolean) && (
         <Text tone="muted">{t('noDetails')}</Text>
       )}

@@ -11,6 +11,7 @@ import {callApi} from '../../services/api/callApi';
 import {TextField} from '../../ui/fields/TextField';
 import {Section} from '../../ui/Section';
 import {showToast} from '../../ui/showToast';
+import {HoursField} from '../Hours/HoursField';
 
 export function VillageFormScreen() {
   const t = useVillageTexts();
@@ -73,13 +74,7 @@ export function VillageFormScreen() {
         label={t('website')}
         optional
       />
-      <TextField
-        control={control}
-        name="townHallHours"
-        label={t('hours')}
-        multiline
-        optional
-      />
+      <HoursField control={control} name="townHallHours" label={t('hours')} />
     </FormScreen>
   );
 }
