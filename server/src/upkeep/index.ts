@@ -1,3 +1,8 @@
 import type {Feature} from '../feature';
+import {upkeepRoutes} from './routes';
+import {countCorrections} from './store';
 
-export const upkeep: Feature = {};
+export const upkeep: Feature = {
+  routes: upkeepRoutes,
+  queues: {corrections: countCorrections},
+};

@@ -1,33 +1,28 @@
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
+import type {FieldValues} from 'react-hook-form';
 
 import {useHoursTexts} from '../../locales/hours';
+import {useField, type FieldProps} from '../../ui/fields/useField';
 import {HoursEditor} from './Editor/HoursEditor';
 
-interface Props<Values extends FieldValues> {
-  control: Control<Values>;
-  name: FieldPath<Values>;
-  label?: string;
-}
+type Props<Values extends FieldValues, Output> = Pick<
+  FieldProps<Values, Output>,
+  'control' | 'name'
+> & {label?: string};
 
 /** Edits an `hours` text, which stays as it is until something is changed. */
-export function HoursField<Values extends FieldValues>({
+export function HoursField<Values extends FieldValues, Output>({
   control,
   name,
   label,
-}: Props<Values>) {
+}: Props<Values, Output>) {
   const t = useHoursTexts();
-  const {field, fieldState} = useController({control, name});
+  const {value, onChange, error} = useField(control, name);
   return (
     <HoursEditor
       label={label ?? t('hours')}
-      value={field.value || null}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
+      value={(value as string | null) || null}
+      onChange={onChange}
+      error={error}
     />
   );
 }

@@ -1,0 +1,90 @@
+import {pathOf} from '@village/contract/notifications/target';
+import {fieldsOf, type Correction} from '@village/contract/upkeep/correction';
+import {StyleSheet, View} from 'react-native';
+
+import {joinParts} from '../../common/format';
+import {useFormat} from '../../common/useFormat';
+import {useNow} from '../../common/useNow';
+import {useVillage} from '../../common/useVillage';
+import {useUpkeepTexts} from '../../locales/upkeep';
+import {useGo} from '../../navigation/useGo';
+import {useWrite} from '../../services/api/useWrite';
+import {layout} from '../../styles/layout';
+import {space} from '../../styles/theme';
+import {Button} from '../../ui/Button';
+import {Card} from '../../ui/Card';
+import {showToast} from '../../ui/showToast';
+import {Text} from '../../ui/Text';
+import {TextLink} from '../../ui/TextLink';
+import {FieldChange} from './FieldChange';
+
+interface Props {
+  correction: Correction;
+  /** For a list that mixes entries. */
+  namesEntry?: boolean;
+}
+
+export function CorrectionCard({correction, namesEntry}: Props) {
+  const t = useUpkeepTexts();
+  const go = useGo();
+  const format = useFormat(useVillage().clock);
+  const now = useNow();
+  const accepting = useWrite('POST /villages/:slug/corrections/:id/accept', {
+    onDone: () => showToast(t('accepted'), {tone: 'success'}),
+  });
+  const declining = useWrite('DELETE /villages/:slug/corrections/:id', {
+    onDone: () => showToast(t('declined')),
+  });
+  const {id, village, entryId, entryName, authorName, note} = correction;
+  const fields = fieldsOf(correction.changes);
+  const disabled = accepting.disabled || declining.disabled;
+
+  return (
+    <Card style={layout.stack}>
+      <View>
+        {namesEntry && (
+          <View style={layout.row}>
+            <Text variant="strong" heading={2} style={layout.fill}>
+              {entryName}
+            </Text>
+            <TextLink
+              label={t('seeEntry')}
+              onPress={() => go.open(pathOf(village, `entry:${entryId}`))}
+            />
+          </View>
+        )}
+        <Text variant="secondary" tone="muted">
+          {joinParts(
+            t('suggestedBy', {name: authorName}),
+            format.ago(correction.createdAt, now),
+          )}
+        </Text>
+      </View>
+      {fields.map(field => (
+        <FieldChange key={field} field={field} correction={correction} />
+      ))}
+      {note ? <Text selectable>{note}</Text> : null}
+      <View style={layout.wrap}>
+        <Button
+          variant="outline"
+          label={t('decline')}
+          style={styles.choice}
+          disabled={disabled}
+          loading={declining.isSending}
+          onPress={() => declining.send({params: {id}})}
+        />
+        <Button
+          label={t(fields.length > 0 ? 'accept' : 'dealtWith')}
+          style={styles.choice}
+          disabled={disabled}
+          loading={accepting.isSending}
+          onPress={() => accepting.send({params: {id}})}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {flexGrow: 1, paddingHorizontal: space.lg},
+});
