@@ -23,3 +23,17 @@ export const anAd = (fields = {}) => ({
   description: 'Six places, très bon état, à venir chercher.',
   ...fields,
 });
+
+/** Each type's limits as the product states them, for the tests that both share. */
+export const POST_TYPES = [
+  {path: 'lostfound', aPost: aLostCat, live: 'open', lifeDays: 60, quota: 5, maxPhotos: 3},
+  {path: 'classifieds', aPost: anAd, live: 'active', lifeDays: 30, quota: 10, maxPhotos: 5},
+];
+
+/** A report by a new resident of that village. */
+export async function postReport(village, body) {
+  const owner = await village.resident();
+  const report = await owner.create('lostfound', body);
+  const url = `/villages/${village.slug}/lostfound/${report.id}`;
+  return {...report, owner, url};
+}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {findChip, hideChips} from './chip';
+import {findChips, hideChips} from './chip';
 
 const chip = fc.stringMatching(/^[1-9]\d{14}$/);
 const gaps = fc.array(fc.constantFrom('', '', ' ', '.', '-', '\u00a0'), {
@@ -15,7 +15,7 @@ test('a chip is found and hidden however it is spaced, next to a phone too', () 
         .map((digit, at) => (at ? spacing[at] : '') + digit)
         .join('');
       const text = `Tél. 06 39 98 00 01 ${typed}, merci`;
-      expect(findChip(text)).toBe(number);
+      expect(findChips(text)).toEqual([number]);
       expect(hideChips(text)).toBe('Tél. 06 39 98 00 01 •••, merci');
     }),
   );
@@ -31,7 +31,7 @@ test.each([
   ['Tatoué, vu sur 200 mètres', null],
   ['Clé de Peugeot 208 GTI', null],
 ])('%s holds %s', (text, expected) => {
-  expect(findChip(text)).toBe(expected);
+  expect(findChips(text)[0] ?? null).toBe(expected);
 });
 
 test('the number given in the form is hidden even with no word to announce it', () => {

@@ -28,10 +28,6 @@ export function findChips(text: string): string[] {
   );
 }
 
-export function findChip(text: string): string | null {
-  return findChips(text)[0] ?? null;
-}
-
 /** Masks the chips and tattoos in a text, and `known` however it is spaced. */
 export function hideChips(text: string, known?: string | null): string {
   const id = normaliseChip(known ?? '');

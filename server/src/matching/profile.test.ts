@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {profileOf, readDetails} from './profile';
+import {profileOf} from './profile';
 
 const report = (category, title, description = '') => ({
   kind: 'found' as const,
@@ -39,12 +39,12 @@ test.each([
   ['object', 'Collier en argent', 'jewellery', ['silver']],
   ['object', 'Trombone', null, []],
 ])('reads the %s in "%s"', (category, title, subject, colours) => {
-  expect(readDetails(report(category, title))).toEqual({subject, colours});
+  expect(profileOf(report(category, title))).toMatchObject({subject, colours});
 });
 
 test('the details that the author chose come before the text', () => {
   const chosen = {subject: 'dog' as const, colours: ['white' as const]};
-  expect(readDetails({...report('animal', 'Chat noir'), ...chosen})).toEqual(
+  expect(profileOf({...report('animal', 'Chat noir'), ...chosen})).toMatchObject(
     chosen,
   );
 });

@@ -82,12 +82,3 @@ export function profileOf(report: ReportText): MatchProfile {
     place: readPlace(read(report.place), clauses),
   };
 }
-
-/** The details that the author chose, or else those that the text gives. */
-export function readDetails(report: ReportText): {
-  subject: Subject | null;
-  colours: Colour[];
-} {
-  const {subject, colours} = profileOf(report);
-  return {subject: report.subject ?? subject, colours};
-}
