@@ -26,8 +26,22 @@ export const anAd = (fields = {}) => ({
 
 /** Each type's limits as the product states them, for the tests that both share. */
 export const POST_TYPES = [
-  {path: 'lostfound', aPost: aLostCat, live: 'open', lifeDays: 60, quota: 5, maxPhotos: 3},
-  {path: 'classifieds', aPost: anAd, live: 'active', lifeDays: 30, quota: 10, maxPhotos: 5},
+  {
+    path: 'lostfound',
+    aPost: aLostCat,
+    live: 'open',
+    lifeDays: 60,
+    quota: 5,
+    maxPhotos: 3,
+  },
+  {
+    path: 'classifieds',
+    aPost: anAd,
+    live: 'active',
+    lifeDays: 30,
+    quota: 10,
+    maxPhotos: 5,
+  },
 ];
 
 /** A report by a new resident of that village. */

@@ -13,7 +13,9 @@ test('a saved post expires by the clock, unless it was hidden or resolved', () =
   fc.assert(
     fc.property(around(END), now => {
       for (const status of ['open', 'active']) {
-        expect(stateOf({status, expiresAt}, now)).toBe(now < END ? 'current' : 'expired');
+        expect(stateOf({status, expiresAt}, now)).toBe(
+          now < END ? 'current' : 'expired',
+        );
       }
       for (const status of ['hidden', 'resolved', 'expired']) {
         expect(stateOf({status, expiresAt}, now)).toBe(status);

@@ -88,7 +88,10 @@ async function drawFoot(sheet: Sheet, {report, link}: Poster): Promise<void> {
     sheet.text(formatPhone(report.phone), box);
   }
   const purpose = report.phone ? 'voir l’annonce' : 'écrire un message';
-  sheet.fillColor(INK.title).font('regular').fontSize(report.phone ? 14 : 18);
+  sheet
+    .fillColor(INK.title)
+    .font('regular')
+    .fontSize(report.phone ? 14 : 18);
   sheet.moveDown(0.3);
   sheet.text(
     `Visez ce code avec l’appareil photo du téléphone pour ${purpose}.`,

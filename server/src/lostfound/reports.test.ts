@@ -17,11 +17,20 @@ test('details left empty are read from the text, and the day is the village’s'
   site.setTime('2027-03-01T21:00:00Z');
   const {operator} = await site.village({insee: '97411'});
   const report = await operator.create('lostfound', aLostCat());
-  expect(report).toMatchObject({status: 'open', subject: 'cat', colours: ['tabby'], occurredOn: '2027-03-02'});
+  expect(report).toMatchObject({
+    status: 'open',
+    subject: 'cat',
+    colours: ['tabby'],
+    occurredOn: '2027-03-02',
+  });
   const edit = changes => operator.patch(`lostfound/${report.id}`, changes);
-  expect((await edit({occurredOn: '2027-03-03'})).body.fields).toHaveProperty('occurredOn');
+  expect((await edit({occurredOn: '2027-03-03'})).body.fields).toHaveProperty(
+    'occurredOn',
+  );
   expect((await edit({subject: 'keys'})).body.fields).toHaveProperty('subject');
-  expect((await edit({subject: 'dog', colours: ['black']})).body).toMatchObject({subject: 'dog', colours: ['black']});
+  expect((await edit({subject: 'dog', colours: ['black']})).body).toMatchObject(
+    {subject: 'dog', colours: ['black']},
+  );
   expect((await edit({category: 'object'})).body.subject).not.toBe('dog');
 });
 
@@ -29,7 +38,8 @@ test('filters by kind and category, and searches words and details', async () =>
   const {guest, operator} = await site.village();
   const cat = await operator.create('lostfound', aLostCat());
   const keys = await operator.create('lostfound', foundKeys());
-  const ids = async query => (await guest.items(`lostfound?${query}`)).map(report => report.id);
+  const ids = async query =>
+    (await guest.items(`lostfound?${query}`)).map(report => report.id);
   expect(await ids('kind=lost')).toEqual([cat.id]);
   expect(await ids('category=object')).toEqual([keys.id]);
   expect(await ids('kind=lost&category=object')).toEqual([]);
@@ -41,11 +51,17 @@ test('filters by kind and category, and searches words and details', async () =>
 test('a resolved report leaves the list; its link and preview say so, without the phone', async () => {
   const village = await site.village();
   const {guest, operator} = village;
-  const {id, owner, url} = await postReport(village, aLostCat({contactMode: 'phone', phone: '0639980001'}));
+  const {id, owner, url} = await postReport(
+    village,
+    aLostCat({contactMode: 'phone', phone: '0639980001'}),
+  );
   expect((await operator.patch(url, {status: 'resolved'})).status).toBe(403);
   await owner.patch(url, {status: 'resolved'});
   expect(await guest.items('lostfound')).toEqual([]);
-  expect((await guest.get(url)).body).toMatchObject({status: 'resolved', phone: null});
+  expect((await guest.get(url)).body).toMatchObject({
+    status: 'resolved',
+    phone: null,
+  });
   expect(await owner.items('/me/posts')).toMatchObject([{status: 'resolved'}]);
   const page = await site.app.inject(`/${village.slug}/lostfound/${id}`);
   expect(page.body).toContain('Annonce résolue');
@@ -57,7 +73,9 @@ test('a resolved report leaves the list; its link and preview say so, without th
 test('resolving frees a place, and reopening needs one', async () => {
   const {owner, url} = await postReport(await site.village(), aLostCat());
   await owner.patch(url, {status: 'resolved'});
-  const others = await Promise.all([1, 2, 3, 4, 5].map(() => owner.create('lostfound', aLostCat())));
+  const others = await Promise.all(
+    [1, 2, 3, 4, 5].map(() => owner.create('lostfound', aLostCat())),
+  );
   expect((await owner.patch(url, {status: 'open'})).status).toBe(409);
   await owner.delete(`lostfound/${others[0].id}`);
   expect((await owner.patch(url, {status: 'open'})).body.status).toBe('open');
@@ -80,7 +98,12 @@ test('a found object waits at the town hall, or at an entry of the village that 
   const report = (await post(agreed.id)).body;
 
   await village.operator.patch(`entries/${agreed.id}`, {dropOffPoint: false});
-  expect((await finder.patch(`lostfound/${report.id}`, report)).body.dropOff).toBe(agreed.id);
-  const cat = await finder.create('lostfound', aFoundCat({dropOff: 'town-hall'}));
+  expect(
+    (await finder.patch(`lostfound/${report.id}`, report)).body.dropOff,
+  ).toBe(agreed.id);
+  const cat = await finder.create(
+    'lostfound',
+    aFoundCat({dropOff: 'town-hall'}),
+  );
   expect(cat.dropOff).toBeNull();
 });

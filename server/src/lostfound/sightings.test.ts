@@ -13,8 +13,10 @@ async function scene() {
   const lost = await postReport(village, aLostCat());
   const witness = await (await site.village()).resident('Paul');
   const path = `${lost.url}/sightings`;
-  const see = (fields = {}) => witness.post(path, {seenAt: now(), place: 'Rue Haute', ...fields});
-  const count = async () => (await village.guest.get(lost.url)).body.sightingCount;
+  const see = (fields = {}) =>
+    witness.post(path, {seenAt: now(), place: 'Rue Haute', ...fields});
+  const count = async () =>
+    (await village.guest.get(lost.url)).body.sightingCount;
   return {village, lost, witness, path, see, count};
 }
 
@@ -53,9 +55,14 @@ test('a sighting is of something still lost, in the past, and one of 10 a day', 
   const found = await postReport(village, aFoundCat());
   const body = {seenAt: now(), place: 'Rue Haute'};
   expect((await witness.post(`${found.url}/sightings`, body)).status).toBe(409);
-  expect((await see({seenAt: now(HOUR_MS)})).body.fields).toHaveProperty('seenAt');
+  expect((await see({seenAt: now(HOUR_MS)})).body.fields).toHaveProperty(
+    'seenAt',
+  );
   const replies = await Promise.all(Array.from({length: 11}, () => see()));
-  expect(replies.map(reply => reply.status).sort()).toEqual([...Array(10).fill(201), 429]);
+  expect(replies.map(reply => reply.status).sort()).toEqual([
+    ...Array(10).fill(201),
+    429,
+  ]);
   await lost.owner.patch(lost.url, {status: 'resolved'});
   expect((await see()).status).toBe(409);
 });

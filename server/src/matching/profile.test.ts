@@ -44,9 +44,9 @@ test.each([
 
 test('the details that the author chose come before the text', () => {
   const chosen = {subject: 'dog' as const, colours: ['white' as const]};
-  expect(profileOf({...report('animal', 'Chat noir'), ...chosen})).toMatchObject(
-    chosen,
-  );
+  expect(
+    profileOf({...report('animal', 'Chat noir'), ...chosen}),
+  ).toMatchObject(chosen);
 });
 
 test('any text gives a profile that survives being stored as JSON', () => {

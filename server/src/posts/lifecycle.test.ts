@@ -17,7 +17,11 @@ describe.each(POST_TYPES)('$path', ({path, aPost, lifeDays, quota, live}) => {
     const owner = await village.resident();
     const post = await owner.create(
       path,
-      aPost({photos: [await owner.photo()], contactMode: 'phone', phone: '0639980001'}),
+      aPost({
+        photos: [await owner.photo()],
+        contactMode: 'phone',
+        phone: '0639980001',
+      }),
     );
     return {...village, village, owner, post, url: `${path}/${post.id}`};
   }
@@ -82,7 +86,9 @@ describe.each(POST_TYPES)('$path', ({path, aPost, lifeDays, quota, live}) => {
 
     expect(await guest.items(path)).toEqual([]);
     expect((await guest.get(post.photos[0])).status).toBe(404);
-    expect((await site.app.inject(`/${village.slug}/${url}`)).body).not.toContain(post.title);
+    expect(
+      (await site.app.inject(`/${village.slug}/${url}`)).body,
+    ).not.toContain(post.title);
     for (const client of [guest, stranger, neighbour.operator.in(village)]) {
       expect((await client.get(url)).status).toBe(404);
     }
@@ -113,7 +119,10 @@ describe.each(POST_TYPES)('$path', ({path, aPost, lifeDays, quota, live}) => {
 
   test.each([
     ['deleting it', ({owner, url}) => owner.delete(url)],
-    ['deleting its account', ({owner}) => owner.delete('/me', {password: PASSWORD})],
+    [
+      'deleting its account',
+      ({owner}) => owner.delete('/me', {password: PASSWORD}),
+    ],
   ])('%s removes its photos and notifications', async (_, remove) => {
     const scene = await posted();
     const {guest, post, url} = scene;
@@ -125,7 +134,11 @@ describe.each(POST_TYPES)('$path', ({path, aPost, lifeDays, quota, live}) => {
     expect((await guest.get(url)).status).toBe(404);
     expect((await guest.get(post.photos[0])).status).toBe(404);
     expect(
-      await site.db.selectFrom('notifications').select('id').where('village', '=', scene.slug).execute(),
+      await site.db
+        .selectFrom('notifications')
+        .select('id')
+        .where('village', '=', scene.slug)
+        .execute(),
     ).toEqual([]);
   });
 
@@ -134,7 +147,10 @@ describe.each(POST_TYPES)('$path', ({path, aPost, lifeDays, quota, live}) => {
     const statusesAt = async instant => {
       site.setTime(instant);
       await site.runJob('purge old posts');
-      return [(await guest.get(url)).status, (await guest.get(post.photos[0])).status];
+      return [
+        (await guest.get(url)).status,
+        (await guest.get(post.photos[0])).status,
+      ];
     };
     expect(await statusesAt(END + 180 * DAY_MS)).toEqual([200, 200]);
     expect(await statusesAt(END + 180 * DAY_MS + 1)).toEqual([404, 404]);
