@@ -63,7 +63,8 @@ test('a guest’s favourites join the account at sign-in', async ({
   await expect(shown(page, '1 result')).toBeVisible();
 
   await openTab(page, 'More');
-  await press(page, /^Sign in/);
+  await press(page, /^Account/);
+  await press(page, 'Sign in');
   await signIn(page, marie);
   await expect.poll(inAccount).toEqual([bakery.id]);
 

@@ -39,7 +39,7 @@ test('the operator edits, deletes and restores an entry', async ({
   await press(page, 'Actions for Boulangerie du Moulin');
   await page.getByRole('dialog').getByText('Delete').click();
   await page
-    .getByRole('alertdialog')
+    .getByRole('dialog', {name: /^Delete “/})
     .getByRole('button', {name: 'Delete'})
     .click();
   await expect(shown(page, 'No entries here')).toBeVisible();

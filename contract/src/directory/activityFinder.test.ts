@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
 import {anActivity} from '../../test/entries';
-import {activitiesFor, openVolunteerCalls} from './activityFinder';
+import {
+  activitiesFor,
+  activitiesNamedIn,
+  openVolunteerCalls,
+} from './activityFinder';
 
 const club = {
   activities: [
@@ -36,6 +40,14 @@ it('gives for an age and a day what each gives alone, in common', () => {
       );
     }),
   );
+});
+
+it('picks out the activities that a search names', () => {
+  const named = query =>
+    activitiesNamedIn(club.activities, query).map(a => a.name);
+  expect(named('judo à Valmoulin')).toEqual(['Judo']);
+  expect(named('union sportive')).toEqual([]);
+  expect(named('')).toEqual([]);
 });
 
 it('shows a call for volunteers until the end of its last day', () => {

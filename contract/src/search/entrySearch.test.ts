@@ -45,6 +45,7 @@ describe('searching the directory', () => {
     ['aiguisage', 'Bazar Thibault'],
     ['place de l’église', 'Boulangerie du Moulin'],
     ['boul moul', 'Boulangerie du Moulin'],
+    ['boucherie artisanale', 'Au Bœuf Couronné'],
     ['docteur', 'Cabinet Marchand'],
     ['doctor', 'Cabinet Marchand'],
     ['fuite', 'Martin et fils'],
@@ -61,7 +62,7 @@ describe('searching the directory', () => {
     expect(found(query)).toEqual([name]);
   });
 
-  it.each(['pain', 'pains', 'Où acheter du pain ?'])(
+  it.each(['pain', 'pains', 'Où acheter du pain ?', 'du pain frais'])(
     'answers "%s" with whoever sells bread, and no painter',
     query => {
       expect(found(query).sort()).toEqual([
@@ -102,11 +103,13 @@ describe('searching the directory', () => {
 
   it('matches one or two letters in names only', () => {
     expect(found('ph')).toEqual(['Pharmacie Centrale']);
+    expect(found('de')).toEqual(['Garage de la Gare']);
     expect(found('bar')).toEqual(['Le P’tit Zinc']);
   });
 
   it('finds a club by its activity, ahead of one that nobody can reach', () => {
     expect(found('judo')).toEqual(['Union sportive', 'Amis du judo']);
+    expect(found('cours de judo adultes')).toEqual(found('judo'));
     const scores = rankEntries(village, 'judo').map(hit => hit.score);
     expect(scores[0]).toBeGreaterThan(scores[1]);
   });

@@ -3,7 +3,7 @@ import {
   CATEGORY_IDS,
   type CategoryId,
 } from '../directory/categories';
-import {GROUP_LABELS} from '../directory/categoryGroups';
+import {GROUP_LABELS, type GroupId} from '../directory/categoryGroups';
 import type {Entry} from '../directory/entry';
 import {VOCABULARY} from '../directory/vocabulary/vocabulary';
 import {TITLE_WEIGHT, type WeightedText} from './postings';
@@ -16,25 +16,47 @@ const WEIGHTS = {
   label: 7,
   otherName: 5,
   need: 4,
+  /** "Maison" alone says little of a "maison de la presse". */
+  partOfName: 3.5,
   group: 3,
   description: 2.5,
   address: 2,
 };
+
+/** The chips whose label holds for each of their entries, as "Santé" does. */
+const SEARCHED_GROUPS: GroupId[] = [
+  'food',
+  'health',
+  'trades',
+  'beauty',
+  'sport',
+  'culture',
+  'solidarity',
+  'nature',
+];
 
 function categoryTexts(id: CategoryId): WeightedText[] {
   const {label, group} = CATEGORIES[id];
   if (group === 'other') {
     return [];
   }
-  const {fr, en} = GROUP_LABELS[group];
-  // A chip that lists two things would lend "restaurant" to every bar.
-  const groupText = fr.includes(',') ? '' : `${fr} ${en}`;
-  return [
-    {text: `${label.fr} ${label.en}`, weight: WEIGHTS.label},
-    {text: VOCABULARY[id].names, weight: WEIGHTS.otherName},
-    {text: VOCABULARY[id].needs, weight: WEIGHTS.need},
-    {text: groupText, weight: WEIGHTS.group},
-  ].map(text => ({...text, borrowed: true}));
+  const names = VOCABULARY[id].names.split(', ');
+  const isPhrase = (name: string) => name.includes(' ');
+  const groupLabels = SEARCHED_GROUPS.includes(group)
+    ? Object.values(GROUP_LABELS[group])
+    : [];
+  const texts: [string[], number][] = [
+    [Object.values(label), WEIGHTS.label],
+    [names.filter(name => !isPhrase(name)), WEIGHTS.otherName],
+    [[VOCABULARY[id].needs], WEIGHTS.need],
+    [names.filter(isPhrase), WEIGHTS.partOfName],
+    [groupLabels, WEIGHTS.group],
+  ];
+  return texts.map(([parts, weight]) => ({
+    text: parts.join(' '),
+    weight,
+    borrowed: true,
+  }));
 }
 
 const CATEGORY_TEXTS = new Map(CATEGORY_IDS.map(id => [id, categoryTexts(id)]));

@@ -4,11 +4,17 @@ const MAX_WORDS = 16;
 
 const listOf = (text: string) => new Set(wordsOf(text));
 
-/** Words that names hold too, but that people add or leave out at will. */
-const LINKING = listOf(`
-  le la les l un une des du de d à au aux et en sur chez
+/** Words that link others, and say nothing outside a name. */
+export const LINKING_WORDS: ReadonlySet<string> = listOf(`
+  le la les l un une des du de d à au aux et en sur chez a an and of at s
+`);
+
+/** Words that people add or leave out at will: "club de judo enfants". */
+const VAGUE = listOf(`
   club association asso cours atelier activité activités magasin boutique
-  cabinet bon bonne a an and of at s shop store class classes lessons
+  cabinet réparation réparateur dépannage vente bon bonne enfant enfants adulte
+  adultes femme homme artisanal artisanale frais chaud tradition meilleur
+  shop store class classes lessons kids children adults
 `);
 
 /** Words that turn a query into a sentence. */
@@ -19,7 +25,8 @@ const SPOKEN = listOf(`
   ouvert ouverte ouverts ouvertes urgent vite svp besoin cherche chercher
   recherche trouver trouve acheter achète vend faire fait aller prendre
   apprendre pratiquer réparer changer appeler peut peux puis veux voudrais faut
-  quelqu numéro horaire horaires
+  quelqu numéro horaire horaires matin soir lundi mardi mercredi jeudi vendredi
+  samedi dimanche
   where what who how can could i my we is are do does to for in with some any
   need want looking find buy get go fix repair near nearby nearest open now today
 `);
@@ -36,7 +43,8 @@ export interface Query {
 export function readQuery(text: string): Query {
   const words = wordsOf(text).slice(0, MAX_WORDS);
   const isFiller = (word: string, index: number) =>
-    LINKING.has(word) ||
+    LINKING_WORDS.has(word) ||
+    VAGUE.has(word) ||
     SPOKEN.has(word) ||
     // At the end it can only be the French "thé".
     (word === 'the' && index < words.length - 1);

@@ -1,5 +1,5 @@
 import {TITLE_WEIGHT, buildPostings, type WeightedText} from './postings';
-import {readQuery} from './query';
+import {readQuery, type Query} from './query';
 import {termOf} from './terms';
 import {sameWordMatches, wordMatches, type Matches} from './wordMatches';
 
@@ -19,6 +19,8 @@ type Scores = Map<number, number>;
 /** What a word adds for each text it is found in, beyond the best one. */
 const ECHO = 0.05;
 const OPTIONAL_WORD_SCORE = 0.2;
+/** Lighter texts, such as descriptions, do not answer half a query. */
+const TELLING_WEIGHT = 4;
 
 function scoresOf(matches: Matches): Scores {
   const scores: Scores = new Map();
@@ -54,8 +56,8 @@ function bestCovered(scoresByWord: Scores[], atLeast: number): Scores {
 
 /**
  * Indexes items by their texts. `lexicon` holds the terms of a field's everyday
- * words: they are taken as typed, and they carry a sentence whose other words
- * match nothing ("mon chien boite").
+ * words: they are taken as typed, and they carry a query that nothing matches
+ * whole ("du pain frais", "mon chien boite").
  */
 export function createIndex<Item>(
   items: readonly Item[],
@@ -78,14 +80,28 @@ export function createIndex<Item>(
     }
   }
 
-  function search(query: string): Hit<Item>[] {
-    const {required, optional, isSentence} = readQuery(query);
-    const scoresOfWord = (word: string) =>
-      scoresOf(wordMatches(postings, word, isKnown(word)));
-    let scores = bestCovered(required.map(scoresOfWord), required.length);
-    if (scores.size === 0 && isSentence) {
-      scores = bestCovered(required.filter(isKnown).map(scoresOfWord), 1);
-    }
+  function byKnownWords({required, isSentence}: Query): Scores {
+    const known = required.filter(isKnown);
+    const telling = (word: string) =>
+      [...sameWordMatches(postings, word)].filter(
+        ([{source}]) => source.weight >= TELLING_WEIGHT,
+      );
+    return bestCovered(
+      known.map(word => scoresOf(new Map(telling(word)))),
+      isSentence ? 1 : known.length,
+    );
+  }
+
+  function search(text: string): Hit<Item>[] {
+    const query = readQuery(text);
+    const {required, optional} = query;
+    const complete = bestCovered(
+      required.map(word =>
+        scoresOf(wordMatches(postings, word, isKnown(word))),
+      ),
+      required.length,
+    );
+    const scores = complete.size > 0 ? complete : byKnownWords(query);
     optional.forEach(word => favourTitlesWith(word, scores));
     return [...scores]
       .sort((a, b) => b[1] - a[1] || a[0] - b[0])

@@ -1,4 +1,5 @@
 import {TITLE_WEIGHT, type Passage, type Postings} from './postings';
+import {LINKING_WORDS} from './query';
 import {termOf} from './terms';
 import {correctionsOf} from './typos';
 
@@ -22,7 +23,12 @@ export function sameWordMatches(postings: Postings, word: string): Matches {
     ...passagesOf(postings, postings.byTerm.get(termOf(word)) ?? []),
     ...(postings.byJoinedWord.get(word) ?? []),
   ];
-  return new Map(passages.map(passage => [passage, CLOSENESS.same]));
+  const leastWeight = LINKING_WORDS.has(word) ? TITLE_WEIGHT : 0;
+  return new Map(
+    passages
+      .filter(({source}) => source.weight >= leastWeight)
+      .map(passage => [passage, CLOSENESS.same]),
+  );
 }
 
 /** Outside titles, a short or finished word starts too many unrelated ones. */

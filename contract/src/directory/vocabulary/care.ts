@@ -9,7 +9,7 @@ export const CARE_WORDS = {
     names:
       'pharmacien, pharmacienne, parapharmacie, officine, chemist, drugstore',
     needs:
-      'médicament ordonnance doliprane paracétamol aspirine sirop pansement vaccin rhume toux garde medicine medication prescription',
+      'médicament ordonnance doliprane paracétamol aspirine sirop pansement vaccin rhume toux mal tête gorge garde medicine medication prescription',
   },
   dentist: {
     names: 'chirurgien dentiste, cabinet dentaire, dental',

@@ -41,7 +41,7 @@ export const FOOD_WORDS = {
   supermarket: {
     names: 'hypermarché, grande surface, grande distribution',
     needs:
-      'courses provisions alimentation épicerie nourriture lait œuf beurre farine boisson lessive couches fruit légume drive groceries food milk egg',
+      'courses provisions alimentation épicerie nourriture lait œuf beurre farine boisson lessive couches croquettes fruit légume drive groceries food milk egg',
     sorts: 'surgelés',
   },
   wine: {

@@ -6,7 +6,7 @@ export const SERVICES_WORDS = {
     sorts: 'agence bancaire',
   },
   insurance: {
-    names: 'assureur, mutuelle, courtier',
+    names: 'assureur, assurance auto, assurance habitation, mutuelle, courtier',
     needs: 'assurer sinistre constat',
   },
   'estate-agent': {

@@ -44,13 +44,13 @@ export const SHOPS_WORDS = {
   hardware: {
     names: 'quincaillerie, droguerie, outillage, location de matériel',
     needs:
-      'outil vis clou peinture perceuse ampoule ciment planche brico tools',
+      'outil clé vis clou peinture perceuse ampoule ciment planche brico tools',
   },
   'garden-centre': {
     names:
       'pépinière, pépiniériste, horticulteur, horticulture, motoculture, graineterie',
     needs:
-      'jardin plante graine semis terreau engrais arbre tondeuse tronçonneuse plant seeds',
+      'jardin plante graine semis terreau engrais arbre tondeuse tronçonneuse croquettes plant seeds',
   },
   pets: {
     names: 'toiletteur, toiletteuse',

@@ -20,6 +20,7 @@ export const DirectoryList = memo(function Results(props: FilterProps) {
 
   return (
     <ReadingList
+      topKey={filters}
       reading={directory.reading}
       items={directory.results}
       renderItem={({item}) => (

@@ -29,14 +29,15 @@ export const EntryCard = memo(function Card({entry, children}: Props) {
   const format = useFormat(village.clock);
   const {id, name, phone} = entry;
   const neighbour = village.neighbours.find(({slug}) => slug === entry.village);
-  const whereabouts = neighbour
-    ? joinParts(neighbour.name, format.distance(neighbour.distanceKm))
-    : streetOf(entry.address);
+  const trade = tradeLabel(entry, language);
+  const subtitle = neighbour
+    ? `${trade}\n${joinParts(neighbour.name, format.distance(neighbour.distanceKm))}`
+    : joinParts(trade, streetOf(entry.address));
 
   return (
     <ThumbCard
       title={name}
-      subtitle={joinParts(tradeLabel(entry, language), whereabouts)}
+      subtitle={subtitle}
       thumb={<EntryThumb entry={entry} size="large" />}
       onPress={() => go.push('Entry', {id, slug: entry.village})}
       action={

@@ -1,7 +1,8 @@
 import {CATEGORIES} from '@village/contract/directory/categories';
 import {GROUP_IDS} from '@village/contract/directory/categoryGroups';
 import type {Entry} from '@village/contract/directory/entry';
-import {useMemo} from 'react';
+import {indexEntries} from '@village/contract/search/entrySearch';
+import {useEffect, useMemo} from 'react';
 
 import {useNow} from '../../common/useNow';
 import {useVillage} from '../../common/useVillage';
@@ -12,6 +13,7 @@ import {findEntries, narrowEntries} from './selectEntries';
 import {useEntries} from './useEntries';
 
 const NO_ENTRIES: Entry[] = [];
+const INDEX_DELAY_MS = 300;
 
 export type Directory = ReturnType<typeof useDirectory>;
 
@@ -27,6 +29,12 @@ export function useDirectory(filters: Filters) {
   });
   const reading = around.data ? around : own;
   const entries = reading.data?.items ?? NO_ENTRIES;
+
+  // Once the list is drawn, and before the first letter has to wait for it.
+  useEffect(() => {
+    const timer = setTimeout(() => indexEntries(entries), INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [entries]);
 
   const found = useMemo(
     () => findEntries(entries, filters.query, village),

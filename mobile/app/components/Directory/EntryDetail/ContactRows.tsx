@@ -1,10 +1,12 @@
 import {formatPhone} from '@village/contract/validation/phone';
+import {StyleSheet, View} from 'react-native';
 
 import {useEntryTexts} from '../../../locales/entry';
 import {openWebPage} from '../../../services/device/browser';
 import {copyText} from '../../../services/device/clipboard';
 import {callNumber} from '../../../services/device/dialer';
 import {writeEmail} from '../../../services/device/mail';
+import {space} from '../../../styles/theme';
 import {LabelValue} from '../../../ui/LabelValue';
 import {Text} from '../../../ui/Text';
 import {TextLink} from '../../../ui/TextLink';
@@ -32,10 +34,12 @@ export function ContactRows({entry}: SectionProps) {
     <>
       {address !== '' && (
         <LabelValue label={t('address')} value={address}>
-          <TextLink
-            label={t('copyAddress')}
-            onPress={() => copyText(fullAddress)}
-          />
+          <View style={styles.copy}>
+            <TextLink
+              label={t('copyAddress')}
+              onPress={() => copyText(fullAddress)}
+            />
+          </View>
         </LabelValue>
       )}
       {phone && (
@@ -59,3 +63,7 @@ export function ContactRows({entry}: SectionProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  copy: {marginTop: -space.md, marginBottom: -space.sm},
+});

@@ -3,6 +3,7 @@ import {Card} from '../../../ui/Card';
 import {Notice} from '../../../ui/Notice';
 import {Text} from '../../../ui/Text';
 import {WeekTable} from '../../Hours/WeekTable';
+import {HoursConfirmation} from '../../Upkeep/HoursConfirmation';
 import {ContactRows} from './ContactRows';
 import {DataCredit} from './DataCredit';
 import type {SectionProps} from './sectionProps';
@@ -20,6 +21,7 @@ export function InfoTab({entry}: SectionProps) {
       <Card variant="detail">
         <ContactRows entry={entry} />
         <WeekTable entry={entry} />
+        <HoursConfirmation entry={entry} />
       </Card>
       {entry.dropOffPoint && (
         <Notice icon="package-variant-closed" message={t('dropOffPoint')} />

@@ -99,6 +99,7 @@ export function ManagedEntriesScreen() {
       }>
       <ReadingList
         aboveFab
+        topKey={`${shelf} ${settledQuery}`}
         reading={reading}
         items={shown}
         renderItem={renderEntry}
