@@ -55,6 +55,10 @@ export type ColumnField = (typeof COLUMN_FIELDS)[number];
 /** The field of each column, in the file's order; null leaves a column out. */
 export type Mapping = (ColumnField | null)[];
 
+/** An entry cannot do without a name. */
+export const givesName = (mapping: Mapping) =>
+  mapping.includes('name') || mapping.includes('lastName');
+
 export interface ImportChoices {
   /** Recognised from the headers when absent. */
   mapping?: Mapping;
@@ -143,6 +147,7 @@ export interface UndoResult {
 declare module '../api' {
   interface Routes {
     'POST /villages/:slug/imports': {reply: ImportDraft};
+    'GET /villages/:slug/imports/:id': {reply: ImportDraft};
     'POST /villages/:slug/imports/:id/preview': {
       body: ImportChoices;
       reply: ImportPreview;

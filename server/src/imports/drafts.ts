@@ -11,6 +11,8 @@ const DRAFTS_PER_VILLAGE = 3;
 const SAMPLES = 3;
 const SAMPLE_LENGTH = 60;
 
+interface Draft {id: string; village: string; fileName: string; table: Table}
+
 function samplesOf({rows}: Table, column: number): string[] {
   const samples = new Set<string>();
   for (const {cells} of rows) {
@@ -22,13 +24,25 @@ function samplesOf({rows}: Table, column: number): string[] {
   return [...samples];
 }
 
+export function describeDraft({table, ...draft}: Draft): ImportDraft {
+  return {
+    ...draft,
+    columns: table.columns.map(({header, field}, column) => ({
+      header: header.slice(0, SAMPLE_LENGTH),
+      field,
+      samples: samplesOf(table, column),
+    })),
+    elsewhere: table.elsewhere,
+  };
+}
+
 /** Kept in the database, since the next request may reach another process. */
 export async function saveDraft(
   db: Db,
   village: string,
   fileName: string,
   table: Table,
-): Promise<ImportDraft> {
+): Promise<Draft> {
   const draft = {id: newId(), village, fileName};
   await transact(db, async trx => {
     const latest = trx
@@ -47,22 +61,14 @@ export async function saveDraft(
       .values({...draft, createdAt: now(), content: JSON.stringify(table)})
       .execute();
   });
-  return {
-    ...draft,
-    columns: table.columns.map(({header, field}, column) => ({
-      header: header.slice(0, SAMPLE_LENGTH),
-      field,
-      samples: samplesOf(table, column),
-    })),
-    elsewhere: table.elsewhere,
-  };
+  return {...draft, table};
 }
 
 export async function loadDraft(
   db: Db,
   village: string,
   id: string,
-): Promise<{fileName: string; table: Table}> {
+): Promise<Draft> {
   const draft = await db
     .selectFrom('importDrafts')
     .select(['fileName', 'content'])
@@ -75,7 +81,7 @@ export async function loadDraft(
       en: 'This file is no longer on the server. Choose it again.',
     });
   }
-  return {fileName: draft.fileName, table: JSON.parse(draft.content)};
+  return {id, village, fileName: draft.fileName, table: JSON.parse(draft.content)};
 }
 
 /** A draft may hold contact details that were never to be published. */

@@ -6,7 +6,7 @@ import {
 import type {Context} from '../context';
 import type {Api} from '../http/api';
 import {applyImport, plan} from './apply';
-import {loadDraft, saveDraft} from './drafts';
+import {describeDraft, loadDraft, saveDraft} from './drafts';
 import {exportDirectory} from './export';
 import {toPreview, toResult} from './plan/describe';
 import {lastImport, undoImport} from './undo';
@@ -25,8 +25,14 @@ export function importRoutes(api: Api, {db}: Context): void {
     },
     async ({village, request}) => {
       const {fileName, table} = await readUploadedTable(request, village);
-      return saveDraft(db, village.slug, fileName, table);
+      return describeDraft(await saveDraft(db, village.slug, fileName, table));
     },
+  );
+
+  api.route(
+    'GET /villages/:slug/imports/:id',
+    {summary: 'The columns of a file that was read', access: 'operator'},
+    async ({village, params}) => describeDraft(await loadDraft(db, village.slug, params.id)),
   );
 
   api.route(

@@ -1,4 +1,4 @@
-import type {ImportChoices} from '@village/contract/imports/imports';
+import {givesName, type ImportChoices} from '@village/contract/imports/imports';
 import type {Position} from '@village/contract/villages/distance';
 
 import {invalid} from '../../http/refusals';
@@ -33,7 +33,7 @@ export async function readRows(
   {mapping = table.columns.map(({field}) => field), kind}: ImportChoices,
 ): Promise<Candidate[]> {
   const columns = columnsByField(table.columns, mapping);
-  if (!columns.has('name') && !columns.has('lastName')) {
+  if (!givesName(mapping)) {
     throw noNameColumn(table);
   }
   const sheetKinds = await mapPaced(table.sheets, (sheet, index) => {
