@@ -18,15 +18,32 @@ Les Archers du Val,2 impasse des Lilas,06 39 98 00 21
 Chorale La Cantilène,8 rue Haute,06 39 98 00 22
 `;
 
-async function chooseFile(page: Page, label: string, name: string, text: string) {
+async function chooseFile(
+  page: Page,
+  label: string,
+  name: string,
+  text: string,
+) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', {name: label}).click();
-  await (await chooser).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(text)});
+  await (
+    await chooser
+  ).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(text)});
 }
 
-test('a secretary previews, corrects, imports, exports and undoes a list', async ({page, village, api, open, shot}) => {
+test('a secretary previews, corrects, imports, exports and undoes a list', async ({
+  page,
+  village,
+  api,
+  open,
+  shot,
+}) => {
   const entries = async () =>
-    (await api.call('GET /villages/:slug/entries', {params: {slug: village.slug}})).items;
+    (
+      await api.call('GET /villages/:slug/entries', {
+        params: {slug: village.slug},
+      })
+    ).items;
   await open('/console', {as: village.operator});
   await page.getByRole('button', {name: 'Import and export'}).click();
 
@@ -43,7 +60,9 @@ test('a secretary previews, corrects, imports, exports and undoes a list', async
   await page.getByRole('radio', {name: 'Phone'}).click();
   await shot('import-columns');
   await page.getByRole('tab', {name: 'Rows'}).click();
-  await expect(page.getByRole('checkbox', {name: /Garage du Gué/})).toContainText('not a French phone number');
+  await expect(
+    page.getByRole('checkbox', {name: /Garage du Gué/}),
+  ).toContainText('not a French phone number');
 
   await page.getByRole('checkbox', {name: /Salon Capucine/}).click();
   await shot('import-rows');
@@ -69,28 +88,47 @@ test('a secretary previews, corrects, imports, exports and undoes a list', async
   expect(await entries()).toEqual([]);
 });
 
-test('a long list with no header is mapped by hand and drawn a screen at a time', async ({page, village, open, shot}) => {
-  const rows = Array.from({length: 5001}, (_, n) => `Atelier ${n};${n} rue Neuve`);
+test('a long list with no header is mapped by hand and drawn a screen at a time', async ({
+  page,
+  village,
+  open,
+  shot,
+}) => {
+  const rows = Array.from(
+    {length: 5001},
+    (_, n) => `Atelier ${n};${n} rue Neuve`,
+  );
   await open('/console/import', {as: village.operator});
   await chooseFile(page, 'Choose a file', 'ateliers.csv', rows.join('\n'));
 
-  await expect(page.getByRole('alert')).toContainText('which column holds the name');
+  await expect(page.getByRole('alert')).toContainText(
+    'which column holds the name',
+  );
   await page.getByRole('button', {name: /^A:/}).click();
   await page.getByRole('radio', {name: 'Name', exact: true}).click();
   await page.getByRole('tab', {name: 'Rows'}).click();
 
   await expect(page.getByRole('alert')).toContainText('untick 1');
   await shot('import-full');
-  await expect(page.getByRole('button', {name: 'Import 5001 entries'})).toBeDisabled();
+  await expect(
+    page.getByRole('button', {name: 'Import 5001 entries'}),
+  ).toBeDisabled();
   await page.getByRole('checkbox', {name: /^\W*Atelier 0/}).click();
-  await expect(page.getByRole('button', {name: 'Import 5000 entries'})).toBeEnabled();
+  await expect(
+    page.getByRole('button', {name: 'Import 5000 entries'}),
+  ).toBeEnabled();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(300);
 });
 
 test.describe('in French', () => {
   test.use({locale: 'fr-FR'});
 
-  test('clubs’ contact details wait for the tick, and importing waits for the network', async ({page, village, open, shot}) => {
+  test('clubs’ contact details wait for the tick, and importing waits for the network', async ({
+    page,
+    village,
+    open,
+    shot,
+  }) => {
     await open('/console/import', {as: village.operator});
     await chooseFile(page, 'Choisir un fichier', 'clubs.csv', CLUBS);
     const archers = page.getByRole('checkbox', {name: /Les Archers du Val/});
@@ -106,6 +144,8 @@ test.describe('in French', () => {
     await expect(apply).toBeDisabled();
     await page.context().setOffline(false);
     await apply.click();
-    await expect(page.getByText('2 fiches créées').filter({visible: true})).toBeVisible();
+    await expect(
+      page.getByText('2 fiches créées').filter({visible: true}),
+    ).toBeVisible();
   });
 });

@@ -37,7 +37,10 @@ export const useReviewTexts = defineTexts('importReview', {
   kind: {fr: 'Ce fichier contient', en: 'This file holds'},
   merchants: {fr: 'Des commerces', en: 'Merchants'},
   associations: {fr: 'Des associations', en: 'Associations'},
-  both: {fr: 'Des commerces et des associations', en: 'Merchants and associations'},
+  both: {
+    fr: 'Des commerces et des associations',
+    en: 'Merchants and associations',
+  },
   bothHelp: {fr: 'Selon ce que dit chaque ligne', en: 'As each row says'},
   contacts: {
     fr: 'Les coordonnées des associations peuvent être publiées',
@@ -69,7 +72,10 @@ export const useReviewTexts = defineTexts('importReview', {
   noName: {fr: 'Sans nom', en: 'No name'},
   apply_zero: {fr: 'Rien à importer', en: 'Nothing to import'},
   apply_one: {fr: 'Importer {{count}} fiche', en: 'Import {{count}} entry'},
-  apply_other: {fr: 'Importer {{count}} fiches', en: 'Import {{count}} entries'},
+  apply_other: {
+    fr: 'Importer {{count}} fiches',
+    en: 'Import {{count}} entries',
+  },
   noRoom: {
     fr: 'Un annuaire compte au plus {{limit}} fiches : décochez-en {{count}}.',
     en: 'A directory holds at most {{limit}} entries: untick {{count}}.',

@@ -23,13 +23,19 @@ export const useImportTexts = defineTexts('imports', {
   lastTitle: {fr: 'Dernier import', en: 'Last import'},
   created_zero: {fr: 'Aucune fiche créée', en: 'No entry created'},
   created_one: {fr: '{{count}} fiche créée', en: '{{count}} entry created'},
-  created_other: {fr: '{{count}} fiches créées', en: '{{count}} entries created'},
+  created_other: {
+    fr: '{{count}} fiches créées',
+    en: '{{count}} entries created',
+  },
   updated_one: {fr: '{{count}} mise à jour', en: '{{count}} updated'},
   updated_other: {fr: '{{count}} mises à jour', en: '{{count}} updated'},
   unchanged_one: {fr: '{{count}} inchangée', en: '{{count}} unchanged'},
   unchanged_other: {fr: '{{count}} inchangées', en: '{{count}} unchanged'},
   skipped_one: {fr: '{{count}} ligne ignorée', en: '{{count}} row skipped'},
-  skipped_other: {fr: '{{count}} lignes ignorées', en: '{{count}} rows skipped'},
+  skipped_other: {
+    fr: '{{count}} lignes ignorées',
+    en: '{{count}} rows skipped',
+  },
   undo: {fr: 'Annuler cet import', en: 'Undo this import'},
   undoTitle: {fr: 'Annuler cet import ?', en: 'Undo this import?'},
   undoMessage: {
@@ -41,9 +47,15 @@ export const useImportTexts = defineTexts('imports', {
   undone: {fr: 'Import annulé', en: 'Import undone'},
   removed_zero: {fr: 'Aucune fiche retirée', en: 'No entry removed'},
   removed_one: {fr: '{{count}} fiche retirée', en: '{{count}} entry removed'},
-  removed_other: {fr: '{{count}} fiches retirées', en: '{{count}} entries removed'},
+  removed_other: {
+    fr: '{{count}} fiches retirées',
+    en: '{{count}} entries removed',
+  },
   restored_one: {fr: '{{count}} remise comme avant', en: '{{count}} put back'},
-  restored_other: {fr: '{{count}} remises comme avant', en: '{{count}} put back'},
+  restored_other: {
+    fr: '{{count}} remises comme avant',
+    en: '{{count}} put back',
+  },
   kept_one: {
     fr: '{{count}} conservée, car retouchée depuis',
     en: '{{count}} kept, as it was worked on since',

@@ -11,7 +11,12 @@ const DRAFTS_PER_VILLAGE = 3;
 const SAMPLES = 3;
 const SAMPLE_LENGTH = 60;
 
-interface Draft {id: string; village: string; fileName: string; table: Table}
+interface Draft {
+  id: string;
+  village: string;
+  fileName: string;
+  table: Table;
+}
 
 function samplesOf({rows}: Table, column: number): string[] {
   const samples = new Set<string>();
@@ -81,7 +86,12 @@ export async function loadDraft(
       en: 'This file is no longer on the server. Choose it again.',
     });
   }
-  return {id, village, fileName: draft.fileName, table: JSON.parse(draft.content)};
+  return {
+    id,
+    village,
+    fileName: draft.fileName,
+    table: JSON.parse(draft.content),
+  };
 }
 
 /** A draft may hold contact details that were never to be published. */

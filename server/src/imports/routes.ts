@@ -32,7 +32,8 @@ export function importRoutes(api: Api, {db}: Context): void {
   api.route(
     'GET /villages/:slug/imports/:id',
     {summary: 'The columns of a file that was read', access: 'operator'},
-    async ({village, params}) => describeDraft(await loadDraft(db, village.slug, params.id)),
+    async ({village, params}) =>
+      describeDraft(await loadDraft(db, village.slug, params.id)),
   );
 
   api.route(

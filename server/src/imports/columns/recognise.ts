@@ -72,7 +72,12 @@ export function recogniseHeaders(headers: string[]): {
 } {
   const keys = headers.map(headerKey);
   const layout = layoutOf(keys);
-  const alone = keys.map(key => recognise(key, layout));
+  const alone = keys.map((key, index) => {
+    const found = recognise(key, layout);
+    // "Tél. 1" is read before "Tél. 2", wherever it stands.
+    const ordinal = Number(/\d/.exec(headers[index] ?? '') ?? 0) / 10;
+    return found && {...found, rank: found.rank + ordinal};
+  });
   if (layout !== 'list') {
     return {layout, columns: alone};
   }

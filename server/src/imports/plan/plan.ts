@@ -11,7 +11,7 @@ import {create, skip, type Step, update} from './step';
 
 /** "Total" is also a filling station, which has more to say than a name. */
 const FOOTER =
-  /^(?:(?:sous.)?total\b|nombre\b|(?:derniere )?mise? a jour|sources? ?:|(?:export|edit|imprim|gener)ee? le|(?:generated|exported|printed) (?:on|by)|page \d|notes? ?:|n\.?b\.? ?:|\* |# )/;
+  /^(?:(?:sous.)?total\b|nombre\b|(?:derniere )?mise? a jour|sources? ?:|(?:export|edit|imprim|gener)ee? le|(?:generated|exported|printed) (?:on|by)|page \d|notes? ?:|n\.?b\.? ?:|\* |# |[^\p{L}\d]+$)/u;
 
 function isFooter({name, values}: Candidate): boolean {
   const {address, phone, lat, trade, category, credit} = values;

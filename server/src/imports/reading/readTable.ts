@@ -7,6 +7,9 @@ import {FAULTS, FileFault} from './faults';
 import {readGeoJson} from './geojson';
 import {TableBuilder} from './TableBuilder';
 
+const OTHER_FORMAT = /^(?:%PDF|<[?!a-z]|\{\\rtf)|\0[^]*\0/i;
+const JSON_START = /^(?:\{|\[\s*[{\]])|"type"\s*:\s*"FeatureCollection"/;
+
 function decode(bytes: Buffer): string {
   try {
     return iconv.decode(bytes, chardet.detect(bytes) as string);
@@ -29,10 +32,10 @@ export async function readTable(
   }
   const text = decode(bytes);
   const start = text.slice(0, 2000).trimStart();
-  if (start.includes('\0') || /^(?:%PDF|<[?!a-z]|\{\\rtf)/i.test(start)) {
+  if (OTHER_FORMAT.test(start)) {
     throw new FileFault(FAULTS.format);
   }
-  const read = /^(?:\{|\[\s*[{\]])/.test(start) ? readGeoJson : readCsv;
+  const read = JSON_START.test(start) ? readGeoJson : readCsv;
   read(text, table);
   return table.finish();
 }

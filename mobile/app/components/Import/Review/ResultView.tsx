@@ -40,8 +40,15 @@ export function ResultView({result}: {result: ImportResult}) {
       title={t('doneTitle')}
       footer={
         <>
-          <Button label={t('seeDirectory')} onPress={() => go.tab('Directory')} />
-          <Button label={t('finish')} variant="outline" onPress={() => go.back()} />
+          <Button
+            label={t('seeDirectory')}
+            onPress={() => go.tab('Directory')}
+          />
+          <Button
+            label={t('finish')}
+            variant="outline"
+            onPress={() => go.back()}
+          />
         </>
       }>
       <FlatList

@@ -19,7 +19,11 @@ interface Props {
   header: ReactNode;
 }
 
-export function RowList({preview, ticks: {unticked, setTicked}, header}: Props) {
+export function RowList({
+  preview,
+  ticks: {unticked, setTicked},
+  header,
+}: Props) {
   const t = useReviewTexts();
   const [chosen, setChosen] = useState<RowFilter>('all');
   const groups = useMemo(
