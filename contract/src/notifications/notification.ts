@@ -5,6 +5,8 @@ import type {Topic} from './topics';
 
 export const PUSHES_PER_WEEK = 3;
 export const MAX_PUSH_BODY = 500;
+/** The most that a list or a catch-up holds: the latest. */
+export const LIST_LIMIT = 100;
 
 export interface Notification {
   id: string;
@@ -57,7 +59,7 @@ declare module '../api' {
     'GET /villages/:slug/pushes': {reply: Page<Notification>};
     'DELETE /villages/:slug/pushes/:id': {reply: void};
     'GET /villages/:slug/push-quota': {reply: PushQuota};
-    'POST /me/notifications/read': {body: {upTo: number}; reply: void};
+    'POST /me/notifications/read': {body: {ids: string[]}; reply: void};
     'GET /me/notification-settings': {reply: NotificationSettings};
     'PUT /me/notification-settings': {
       body: {byEmail: boolean};

@@ -2,7 +2,7 @@ import Joi from 'joi';
 
 import * as field from '../validation/fields';
 import {PLATFORMS, type AfterQuery, type DeviceRegistration} from './device';
-import {MAX_PUSH_BODY, type NewPush} from './notification';
+import {LIST_LIMIT, MAX_PUSH_BODY, type NewPush} from './notification';
 import {PUSH_TARGET_TYPES} from './target';
 import {isTopic, MAX_TOPICS} from './topics';
 
@@ -51,7 +51,7 @@ export const pushSchema = Joi.object<NewPush>({
   requestId: field.id,
 });
 
-export const readUpToSchema = Joi.object({upTo: sequence.required()});
+export const readSchema = Joi.object({ids: field.list(field.id, LIST_LIMIT).min(1).required()});
 
 export const notificationSettingsSchema = Joi.object({
   byEmail: Joi.boolean().required(),

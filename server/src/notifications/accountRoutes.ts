@@ -1,6 +1,6 @@
 import {
   notificationSettingsSchema,
-  readUpToSchema,
+  readSchema,
 } from '@village/contract/notifications/schemas';
 
 import type {Context} from '../context';
@@ -18,13 +18,13 @@ export function accountRoutes(api: Api, context: Context): void {
   api.route(
     'POST /me/notifications/read',
     {
-      summary: 'Marks one’s notifications as read, up to a sequence number',
+      summary: 'Marks some of one’s notifications as read',
       access: 'user',
-      body: readUpToSchema,
+      body: readSchema,
     },
     async ({caller, body}) => {
       await markUnreadOf(db, caller.id)
-        .where('sequence', '<=', body.upTo)
+        .where('id', 'in', body.ids)
         .execute();
     },
   );

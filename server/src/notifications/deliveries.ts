@@ -1,13 +1,10 @@
-import type {Notification} from '@village/contract/notifications/notification';
+import {LIST_LIMIT, type Notification} from '@village/contract/notifications/notification';
 import {sql} from 'kysely';
 
 import type {Db} from '../db/tables';
 import {now} from '../db/values';
 import {subscribers} from './followers';
 import type {NotificationRow} from './tables';
-
-/** The most that a list or a catch-up holds: the latest. */
-export const LIST_LIMIT = 100;
 
 export function toNotification(row: NotificationRow): Notification {
   return {

@@ -1,3 +1,34 @@
-import type {Feature} from '../../navigation/feature';
+import type {Feature, NoParams} from '../../navigation/feature';
+import {PushEffect} from '../../notifications/PushEffect';
 
-export const notifications: Feature = {};
+declare module '../../navigation/feature' {
+  interface ScreenParams {
+    Notifications: NoParams;
+    Topics: NoParams;
+  }
+}
+
+const topicsRow = {
+  screen: 'Topics',
+  icon: 'bell-outline',
+  label: {fr: 'Mes notifications', en: 'Notification topics'},
+} as const;
+
+export const notifications: Feature = {
+  screens: {
+    Notifications: {
+      path: 'notifications',
+      load: () =>
+        import('./NotificationsScreen').then(m => m.NotificationsScreen),
+    },
+    Topics: {
+      path: 'topics',
+      load: () => import('./Topics/TopicsScreen').then(m => m.TopicsScreen),
+    },
+  },
+  menu: [
+    {...topicsRow, place: 'more', order: 45},
+    {...topicsRow, place: 'account', order: 30},
+  ],
+  Effect: PushEffect,
+};
