@@ -51,7 +51,9 @@ export const pushSchema = Joi.object<NewPush>({
   requestId: field.id,
 });
 
-export const readSchema = Joi.object({ids: field.list(field.id, LIST_LIMIT).min(1).required()});
+export const readSchema = Joi.object({
+  ids: field.list(field.id, LIST_LIMIT).min(1).required(),
+});
 
 export const notificationSettingsSchema = Joi.object({
   byEmail: Joi.boolean().required(),

@@ -1,4 +1,7 @@
-import {LIST_LIMIT, type Notification} from '@village/contract/notifications/notification';
+import {
+  LIST_LIMIT,
+  type Notification,
+} from '@village/contract/notifications/notification';
 
 import {currentUser} from '../auth/session';
 import {readPreference, writePreference} from '../common/preferences';

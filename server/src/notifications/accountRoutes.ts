@@ -23,9 +23,7 @@ export function accountRoutes(api: Api, context: Context): void {
       body: readSchema,
     },
     async ({caller, body}) => {
-      await markUnreadOf(db, caller.id)
-        .where('id', 'in', body.ids)
-        .execute();
+      await markUnreadOf(db, caller.id).where('id', 'in', body.ids).execute();
     },
   );
 

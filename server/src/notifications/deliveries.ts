@@ -1,4 +1,7 @@
-import {LIST_LIMIT, type Notification} from '@village/contract/notifications/notification';
+import {
+  LIST_LIMIT,
+  type Notification,
+} from '@village/contract/notifications/notification';
 import {sql} from 'kysely';
 
 import type {Db} from '../db/tables';

@@ -4,6 +4,7 @@ import {useUser} from '../../auth/useUser';
 import {usePreference} from '../../common/preferences';
 import {seenIds} from '../../notifications/preferences';
 import {isUnread} from '../../notifications/seen';
+import '../../notifications/server/deviceHeader';
 import {useRead} from '../../services/api/useRead';
 
 export function useNotifications() {

@@ -1,12 +1,11 @@
 import type {Notification} from '@village/contract/notifications/notification';
-import {pathToOpen} from '@village/contract/notifications/target';
 import {AppState} from 'react-native';
 
 import {currentUser} from '../../auth/session';
 import {readPreference, writePreference} from '../../common/preferences';
 import {currentLanguage} from '../../locales/i18n';
 import {useNotificationTexts} from '../../locales/notifications';
-import {isOnTop} from '../../navigation/isOnTop';
+import {stackRoutes} from '../../navigation/stack';
 import {reportError} from '../../services/crashReports/crashReports';
 import {showToast} from '../../ui/showToast';
 import {currentTopics} from '../choices';
@@ -23,6 +22,11 @@ function isWanted({userId, topics}: Notification): boolean {
   return userId === null
     ? currentTopics().some(topic => topics.includes(topic))
     : userId === currentUser()?.id;
+}
+
+/** A message in the conversation that is on screen needs no alert. */
+function isBeingRead({target}: Notification): boolean {
+  return target === `conversation:${stackRoutes().at(-1)?.params?.id}`;
 }
 
 function toast({message, title, body}: TrayItem): void {
@@ -46,7 +50,7 @@ async function show(notification: Notification): Promise<void> {
     createdAt: Date.parse(notification.createdAt),
   };
   const isActive = AppState.currentState === 'active';
-  if (isActive && isOnTop(pathToOpen(notification))) {
+  if (isActive && isBeingRead(notification)) {
     markSeen([item.message]);
   } else if (!(await showInTray(item).catch(reportError)) && isActive) {
     toast(item);

@@ -1,4 +1,7 @@
-import {TOPIC_KINDS, villageTopic} from '@village/contract/notifications/topics';
+import {
+  TOPIC_KINDS,
+  villageTopic,
+} from '@village/contract/notifications/topics';
 
 import {useTopicTexts} from '../../../locales/topics';
 import {useRead} from '../../../services/api/useRead';
