@@ -7,4 +7,6 @@ export interface Option<Value> {
   description?: string;
   /** The heading that it is listed under. */
   group?: string;
+  /** Searched, never shown. */
+  keywords?: string;
 }

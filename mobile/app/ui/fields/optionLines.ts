@@ -10,8 +10,8 @@ export function optionLines<Value>(
   const words = wordsOf(search);
   const groups = new Map<string, Option<Value>[]>([['', []]]);
   for (const option of options) {
-    const {label, description = '', group = ''} = option;
-    const text = fold(`${label} ${description} ${group}`);
+    const {label, description = '', group = '', keywords = ''} = option;
+    const text = fold(`${label} ${description} ${group} ${keywords}`);
     if (words.every(word => text.includes(word))) {
       const members = groups.get(group) ?? [];
       members.push(option);
