@@ -68,6 +68,7 @@ test('a guest’s favourites join the account at sign-in', async ({
   await signIn(page, marie);
   await expect.poll(inAccount).toEqual([bakery.id]);
 
+  await press(page, 'Back');
   await openTab(page, 'Directory');
   await card(page, 'Boulangerie du Moulin').click();
   const reconnect = await goOffline(page);

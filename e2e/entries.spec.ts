@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 
-import {field, press, shown} from './support/app';
+import {choosePhotos, field, press, shown} from './support/app';
 import {card, search} from './support/directory';
 import {expect, test} from './support/fixtures';
 
@@ -73,4 +73,25 @@ test('a long directory draws only the rows in sight', async ({
   expect(await card(page, 'Boutique').count()).toBeLessThan(100);
   await page.getByRole('searchbox').pressSequentially('zinc');
   await expect(card(page, 'Zinc')).toBeVisible();
+});
+
+test('an entry gets a logo and the position of the device', async ({
+  page,
+  village,
+  api,
+  open,
+}) => {
+  const {id} = await api.addEntry(village);
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({latitude: 47.731, longitude: 0.571});
+
+  await open(`/directory/${id}`, {as: village.operator});
+  await press(page, 'Edit the entry');
+  await choosePhotos(page);
+  await press(page, 'Use my position');
+  await expect(field(page, 'Position')).toHaveValue('47.731, 0.571');
+  await press(page, 'Save');
+
+  await expect(card(page, 'Map')).toBeVisible();
+  await expect(page.locator('img[src*="/photos/"]:visible')).toBeVisible();
 });

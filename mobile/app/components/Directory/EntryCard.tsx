@@ -12,6 +12,7 @@ import {callNumber} from '../../services/device/dialer';
 import {IconButton} from '../../ui/IconButton';
 import {ThumbCard} from '../../ui/ThumbCard';
 import {OpenStatus} from '../Hours/OpenStatus';
+import {shortAddress} from './address';
 import {EntryThumb} from './EntryThumb';
 
 interface Props {
@@ -32,7 +33,7 @@ export const EntryCard = memo(function Card({entry, children}: Props) {
   const trade = tradeLabel(entry, language);
   const subtitle = neighbour
     ? `${trade}\n${joinParts(neighbour.name, format.distance(neighbour.distanceKm))}`
-    : joinParts(trade, streetOf(entry.address));
+    : joinParts(trade, shortAddress(entry.address, village));
 
   return (
     <ThumbCard
@@ -55,8 +56,3 @@ export const EntryCard = memo(function Card({entry, children}: Props) {
     </ThumbCard>
   );
 });
-
-/** In a village's own list, the postcode and town say nothing. */
-function streetOf(address: string): string {
-  return address.replace(/(^|[\s,]+)\d{5}\s+\D+$/, '');
-}

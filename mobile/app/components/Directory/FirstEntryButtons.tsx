@@ -1,6 +1,5 @@
 import type {EntryKind} from '@village/contract/directory/entry';
 
-import {useSlug} from '../../common/useSlug';
 import {WriteButton} from '../../common/WriteButton';
 import {useDirectoryTexts} from '../../locales/directory';
 import {useGo} from '../../navigation/useGo';
@@ -9,7 +8,6 @@ import {useGo} from '../../navigation/useGo';
 export function FirstEntryButtons({kind}: {kind?: EntryKind}) {
   const t = useDirectoryTexts();
   const go = useGo();
-  const slug = useSlug();
   return (
     <>
       <WriteButton
@@ -21,7 +19,7 @@ export function FirstEntryButtons({kind}: {kind?: EntryKind}) {
         variant="outline"
         icon="file-upload-outline"
         label={t('importFile')}
-        onPress={() => go.open(`/${slug}/console/import`)}
+        onPress={() => go.push('Import')}
       />
     </>
   );

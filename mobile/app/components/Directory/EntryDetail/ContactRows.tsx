@@ -1,6 +1,7 @@
 import {formatPhone} from '@village/contract/validation/phone';
 import {StyleSheet, View} from 'react-native';
 
+import {useVillage} from '../../../common/useVillage';
 import {useEntryTexts} from '../../../locales/entry';
 import {openWebPage} from '../../../services/device/browser';
 import {copyText} from '../../../services/device/clipboard';
@@ -10,14 +11,14 @@ import {space} from '../../../styles/theme';
 import {LabelValue} from '../../../ui/LabelValue';
 import {Text} from '../../../ui/Text';
 import {TextLink} from '../../../ui/TextLink';
+import {fullAddress} from '../address';
 import {networkOf, shortLink} from './links';
 import type {SectionProps} from './sectionProps';
-import {useFullAddress} from './useFullAddress';
 
 export function ContactRows({entry}: SectionProps) {
   const t = useEntryTexts();
   const {address, phone, email, website, socialLinks} = entry;
-  const fullAddress = useFullAddress(address);
+  const village = useVillage();
 
   if (![address, phone, email, website, ...socialLinks].some(Boolean)) {
     return <Text tone="muted">{t('noContact')}</Text>;
@@ -37,7 +38,7 @@ export function ContactRows({entry}: SectionProps) {
           <View style={styles.copy}>
             <TextLink
               label={t('copyAddress')}
-              onPress={() => copyText(fullAddress)}
+              onPress={() => copyText(fullAddress(address, village))}
             />
           </View>
         </LabelValue>

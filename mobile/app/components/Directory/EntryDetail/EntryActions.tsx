@@ -1,3 +1,4 @@
+import {useVillage} from '../../../common/useVillage';
 import {useEntryTexts} from '../../../locales/entry';
 import {openWebPage} from '../../../services/device/browser';
 import {callNumber} from '../../../services/device/dialer';
@@ -5,13 +6,13 @@ import {writeEmail} from '../../../services/device/mail';
 import {openMapApp} from '../../../services/device/mapApp';
 import {ActionRow} from '../../../ui/ActionRow';
 import {RoundAction} from '../../../ui/RoundAction';
+import {fullAddress} from '../address';
 import type {SectionProps} from './sectionProps';
-import {useFullAddress} from './useFullAddress';
 
 export function EntryActions({entry}: SectionProps) {
   const t = useEntryTexts();
   const {name, phone, email, website, lat, lng} = entry;
-  const address = useFullAddress(entry.address);
+  const address = fullAddress(entry.address, useVillage());
   const hasPlace = address !== '' || lat !== null;
 
   if (!phone && !hasPlace && !website && !email) {
