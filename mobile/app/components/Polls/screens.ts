@@ -1,3 +1,37 @@
-import type {Feature} from '../../navigation/feature';
+import type {Feature, NoParams} from '../../navigation/feature';
 
-export const polls: Feature = {};
+declare module '../../navigation/feature' {
+  interface ScreenParams {
+    Polls: NoParams;
+    Poll: {id: string};
+    PollForm: {id?: string};
+  }
+}
+
+const row = {
+  screen: 'Polls',
+  icon: 'poll',
+  label: {fr: 'Sondages', en: 'Polls'},
+} as const;
+
+export const polls: Feature = {
+  screens: {
+    Polls: {
+      path: 'polls',
+      load: () => import('./PollsScreen').then(m => m.PollsScreen),
+    },
+    Poll: {
+      path: 'polls/:id',
+      load: () => import('./PollScreen').then(m => m.PollScreen),
+    },
+    PollForm: {
+      path: 'console/poll',
+      guard: 'operator',
+      load: () => import('./PollFormScreen').then(m => m.PollFormScreen),
+    },
+  },
+  menu: [
+    {...row, place: 'more', order: 30},
+    {...row, place: 'console', order: 45},
+  ],
+};
