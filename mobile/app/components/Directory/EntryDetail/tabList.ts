@@ -2,6 +2,7 @@ import type {Entry} from '@village/contract/directory/entry';
 import type {Localised} from '@village/contract/language';
 import type {ComponentType} from 'react';
 
+import {EntryDeals} from '../../Deals/EntryDeals';
 import {InfoTab} from './InfoTab';
 import type {SectionProps} from './sectionProps';
 
@@ -15,4 +16,10 @@ interface EntryTab {
 
 export const ENTRY_TABS: EntryTab[] = [
   {id: 'info', label: {fr: 'Infos', en: 'Info'}, Content: InfoTab},
+  {
+    id: 'deals',
+    label: {fr: 'Offres', en: 'Deals'},
+    Content: EntryDeals,
+    isFor: entry => entry.kind === 'merchant',
+  },
 ];

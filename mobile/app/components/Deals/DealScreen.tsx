@@ -1,0 +1,27 @@
+import {ReadingScreen} from '../../common/ReadingScreen';
+import {withListed} from '../../common/withListed';
+import {useDealTexts} from '../../locales/deals';
+import type {ScreenProps} from '../../navigation/feature';
+import {usePages} from '../../services/api/usePages';
+import {useRead} from '../../services/api/useRead';
+import {DealDetails} from './DealDetails';
+
+export function DealScreen({id}: ScreenProps<'Deal'>) {
+  const t = useDealTexts();
+  const list = usePages('GET /villages/:slug/deals');
+  const reading = withListed(
+    useRead('GET /villages/:slug/deals/:id', {params: {id}}),
+    id,
+    list.data?.items,
+  );
+
+  return (
+    <ReadingScreen
+      reading={reading}
+      title={t('deal')}
+      missing={t('missing')}
+      ground="backdrop">
+      {deal => <DealDetails deal={deal} />}
+    </ReadingScreen>
+  );
+}
