@@ -1,3 +1,4 @@
+import {foldName} from '@village/contract/villages/names';
 import {
   villageProfileSchema,
   villageQuerySchema,
@@ -9,7 +10,7 @@ import {writeVillage} from '../db/write';
 import {features} from '../features';
 import type {Api} from '../http/api';
 import {attachPhoto} from '../photos/store';
-import {foldName, toSummary, toVillage, villagesMatching} from './store';
+import {toSummary, toVillage, villagesMatching} from './store';
 
 export function villageRoutes(api: Api, {db}: Context): void {
   api.route(

@@ -1,5 +1,5 @@
-import {wordsOf} from '@village/contract/text/fold';
 import {roundedKm} from '@village/contract/villages/distance';
+import {foldName} from '@village/contract/villages/names';
 import type {
   NewVillage,
   Village,
@@ -40,13 +40,6 @@ export async function hasVillages(db: Db): Promise<boolean> {
       .limit(1)
       .executeTakeFirst()) !== undefined
   );
-}
-
-/** A name as searches compare it: "St-Étienne" and "saint etienne" are the same. */
-export function foldName(name: string): string {
-  return wordsOf(name)
-    .map(word => word.replace(/^st(e?)$/, 'saint$1'))
-    .join(' ');
 }
 
 /** By part of the name or the start of the postcode. */
