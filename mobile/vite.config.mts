@@ -16,6 +16,9 @@ const paperSource = join(
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
+/** Most screens use these; apart, each would cost a request for a few hundred bytes. */
+const SHARED_PARTS = /mobile[\\/]app[\\/](ui|common)[\\/][^\\/]+$/;
+
 export default defineConfig({
   root: here('.'),
   publicDir: false,
@@ -51,6 +54,14 @@ export default defineConfig({
       moduleTypes: {'.js': 'jsx'},
       // Paper tries other icon packages when ours is missing, which it never is.
       external: [/^@expo\/vector-icons/, /^react-native-vector-icons/],
+      output: {
+        codeSplitting: {
+          groups: [
+            {name: 'start', tags: ['$initial'], priority: 1},
+            {name: 'shared', test: SHARED_PARTS},
+          ],
+        },
+      },
       checks: {pluginTimings: false, moduleLevelDirective: false},
     },
   },

@@ -46,6 +46,7 @@ div:has(> :is(input, textarea):focus-visible) {
 input,
 textarea {
   scroll-margin-block: 4rem;
+  text-overflow: ellipsis;
 }
 
 [data-glyph] {
