@@ -18,6 +18,7 @@ Les Archers du Val,2 impasse des Lilas,06 39 98 00 21
 Chorale La Cantilène,8 rue Haute,06 39 98 00 22
 `;
 
+/** The file is UTF-8 with a byte-order mark, as Excel saves it. */
 async function chooseFile(
   page: Page,
   label: string,
@@ -28,7 +29,11 @@ async function chooseFile(
   await page.getByRole('button', {name: label}).click();
   await (
     await chooser
-  ).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(text)});
+  ).setFiles({
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(`\ufeff${text}`),
+  });
 }
 
 test('a secretary previews, corrects, imports, exports and undoes a list', async ({
@@ -137,6 +142,7 @@ test.describe('in French', () => {
 
     await page.getByRole('checkbox', {name: /peuvent être publiées/}).click();
     await expect(archers).toContainText('2 impasse des Lilas · 06 39 98 00 21');
+    await expect(page.getByText('Chorale La Cantilène')).toBeVisible();
     await shot('import-clubs');
 
     const apply = page.getByRole('button', {name: 'Importer 2 fiches'});

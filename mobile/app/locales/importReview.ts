@@ -78,6 +78,6 @@ export const useReviewTexts = defineTexts('importReview', {
   },
   noRoom: {
     fr: 'Un annuaire compte au plus {{limit}} fiches : décochez-en {{count}}.',
-    en: 'A directory holds at most {{limit}} entries: untick {{count}}.',
+    en: 'A directory holds at most {{limit}} entries: untick {{count}} of these.',
   },
 });

@@ -8,7 +8,7 @@ import type {Db} from '../db/tables';
 import {toEntry} from '../entries/rows';
 import {liveEntries} from '../entries/store';
 import {mapPaced} from './pace';
-import {guardFormula} from './reading/cells';
+import {guardCell} from './reading/cells';
 
 const CREDITS = {osm: 'OpenStreetMap', rna: 'RNA'};
 
@@ -37,7 +37,7 @@ const COLUMNS: [ColumnField, (entry: Entry) => string | number | null][] = [
 function cellOf(value: string | number | null): string {
   return typeof value === 'number'
     ? String(value).replace('.', ',')
-    : guardFormula(value ?? '');
+    : guardCell(value ?? '');
 }
 
 /** As French Excel expects: a byte-order mark, semicolons and decimal commas. */

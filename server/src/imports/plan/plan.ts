@@ -13,11 +13,11 @@ import {create, skip, type Step, update} from './step';
 const FOOTER =
   /^(?:(?:sous.)?total\b|nombre\b|(?:derniere )?mise? a jour|sources? ?:|(?:export|edit|imprim|gener)ee? le|(?:generated|exported|printed) (?:on|by)|page \d|notes? ?:|n\.?b\.? ?:|\* |# |[^\p{L}\d]+$)/u;
 
-function isFooter({name, values}: Candidate): boolean {
-  const {address, phone, lat, trade, category, credit} = values;
+function isFooter({name, ids, values}: Candidate): boolean {
+  const {address, phone, lat, trade, category} = values;
   return (
     FOOTER.test(fold(name)) &&
-    [address, phone, lat, trade ?? undefined, category, credit].every(
+    [address, phone, lat, trade ?? undefined, category, ids[0]].every(
       value => value === undefined,
     )
   );

@@ -4,14 +4,17 @@ const LONGEST_CELL = 5000;
 const PLACEHOLDER =
   /^(?:[–—?/.]|-+|_+|n\/a|#n\/a|null|nan|none|n\.?c\.?|n[ée]ant|aucune?|\[nd\]|non (?:renseign|communiqu)[ée]e?|#[a-z/0]+[!?])$/i;
 
-const FORMULA_START = /^'*[=+\-@]/;
-
-/** Keeps a spreadsheet from running a text as a formula. */
-export function guardFormula(text: string): string {
-  return FORMULA_START.test(text) ? `'${text}` : text;
+function needsGuard(text: string): boolean {
+  const bare = text.replace(/^'+/, '');
+  return /^[=+\-@]/.test(bare) || PLACEHOLDER.test(bare);
 }
 
-/** A cell's text without its padding, formula guard or stand-in for "empty". */
+/** Keeps a text from being run as a formula, or read back as an empty cell. */
+export function guardCell(text: string): string {
+  return needsGuard(text) ? `'${text}` : text;
+}
+
+/** A cell's text without its padding, guard or stand-in for "empty". */
 export function cleanCell(raw: string): string {
   const text = raw
     .slice(0, LONGEST_CELL)
@@ -21,7 +24,7 @@ export function cleanCell(raw: string): string {
   if (PLACEHOLDER.test(text)) {
     return '';
   }
-  if (text.startsWith("'") && FORMULA_START.test(text)) {
+  if (text.startsWith("'") && needsGuard(text)) {
     return text.slice(1);
   }
   // Exports write ="0261910001" to keep a leading zero.

@@ -50,7 +50,10 @@ export function readAddress(
     STREET_TYPES.get(fold(type)) ?? type.toLowerCase(),
   ].filter(part => street && part && !spaced(street).startsWith(spaced(part)));
 
-  let address = [...lead, street].join(' ');
+  const streetName = type
+    ? street.replace(/^(?:Des?|Du) |^D'/, word => word.toLowerCase())
+    : street;
+  let address = [...lead, streetName].join(' ');
   const add = (separator: string, part: string) => {
     if (part && !mentions(address, part)) {
       address = address ? `${address}${separator}${part}` : part;

@@ -68,7 +68,8 @@ export function classByLabels(
   const named = (labels.length > 0 ? labels : [typedTrade])
     .map(label => (isOsm && osmCategory(label, kind)) || namedBy(label, kind))
     .find(Boolean);
-  const isExported = row.has('id') && row.has('kind') && row.has('trade');
+  // In our own export, an entry's category and trade are not to be improved on.
+  const isExported = row.has('id') && row.has('kind') && labels.length > 0;
   const category =
     named ??
     (isExported

@@ -104,11 +104,7 @@ export function readRow(
     ...readLinks(row),
     hours: fitted(row, 'hours', readHoursText(row)),
     howToJoin: fitted(row, 'howToJoin', row.first('howToJoin')),
-    yearlyFee: fitted(
-      row,
-      'yearlyFee',
-      row.first('yearlyFee').replace(/^\d+(?:[.,]\d\d?)?$/, '$& €'),
-    ),
+    yearlyFee: fitted(row, 'yearlyFee', row.first('yearlyFee')),
     rna,
     active: isVisible(row),
     credit,

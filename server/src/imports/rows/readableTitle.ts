@@ -42,7 +42,7 @@ function readableWord(word: string, before: string, after: string): string {
   if (isInitial || isBracketed || ACRONYMS.has(folded)) {
     return word;
   }
-  if (SMALL_WORDS.has(folded) && /[\p{L}\d](?:,? |-|['’])$/u.test(before)) {
+  if (SMALL_WORDS.has(folded) && /[\p{L}\d](?:[,.]? |-|['’])$/u.test(before)) {
     return lower === 'a' && before.endsWith(' ') ? 'à' : lower;
   }
   // "FLOR'RANDO" and "C'EST" are one word; "L'ÉCOLE" is two.

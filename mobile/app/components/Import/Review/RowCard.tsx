@@ -41,7 +41,7 @@ export const RowCard = memo(({row, isTicked, onTick}: Props) => {
   const details = joinParts(
     row.category && CATEGORIES[row.category].label[language],
     row.address,
-    row.phone && formatPhone(row.phone),
+    row.phone && formatPhone(row.phone).replace(/ /g, '\u00a0'),
     row.reason,
   );
   const box = isTicked ? 'checkbox-marked' : 'checkbox-blank-outline';
