@@ -46,7 +46,7 @@ export class TestApi {
     {as, params = {}, query, body}: Call = {},
   ): Promise<ReplyOf<Name>> {
     const {method, path} = splitRoute(route);
-    const filled = path.replace(/:(\w+)/g, (_, name) => params[name]);
+    const filled = path.replace(/:(\w+)/g, (_, name) => params[name] ?? '');
     const url = new URL(API_PREFIX + filled, this.server.url);
     url.search = new URLSearchParams(query).toString();
     const isJson = body !== undefined && !(body instanceof FormData);

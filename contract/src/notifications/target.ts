@@ -16,7 +16,8 @@ export type TargetType =
 /** What a notification opens, such as `event:<id>`. */
 export type Target = `${TargetType}:${string}`;
 
-const SECTIONS: Record<Exclude<TargetType, 'village'>, string> = {
+/** The segment of a link that follows the village's slug. */
+export const SECTIONS: Record<Exclude<TargetType, 'village'>, string> = {
   entry: 'directory',
   event: 'events',
   announcement: 'announcements',

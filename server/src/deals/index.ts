@@ -1,4 +1,5 @@
 import type {Feature} from '../feature';
+import {withdrawNotifications} from '../notifications/withdraw';
 import {dealRoutes} from './routes';
 import {findDeal, isOffered} from './store';
 
@@ -27,6 +28,9 @@ export const deals: Feature = {
           .set({status: hidden ? 'hidden' : 'published'})
           .where('id', '=', id)
           .execute();
+        if (hidden) {
+          await withdrawNotifications(trx, `deal:${id}`);
+        }
       },
     },
   },

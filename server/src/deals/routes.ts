@@ -10,6 +10,7 @@ import {writeVillage} from '../db/write';
 import {requireEntry} from '../entries/store';
 import type {Api} from '../http/api';
 import {found, notFound, validated} from '../http/refusals';
+import {withdrawNotifications} from '../notifications/withdraw';
 import {
   dealsOf,
   findDeal,
@@ -135,6 +136,7 @@ export function dealRoutes(api: Api, {db}: Context): void {
       writeVillage(db, slug, async trx => {
         await managedDeal(trx, slug, id, caller);
         await trx.deleteFrom('deals').where('id', '=', id).execute();
+        await withdrawNotifications(trx, `deal:${id}`);
       }),
   );
 }

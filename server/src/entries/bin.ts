@@ -6,6 +6,7 @@ import {now} from '../db/values';
 import {writeVillage} from '../db/write';
 import {features} from '../features';
 import {found} from '../http/refusals';
+import {withdrawNotifications} from '../notifications/withdraw';
 import {concealPhotos, deletePhotos} from '../photos/store';
 import {logoHolder} from './editing';
 import {toEntry} from './rows';
@@ -26,6 +27,7 @@ export async function deleteEntry(
     .where('id', '=', id)
     .execute();
   await concealPhotos(trx, logoHolder(id), true);
+  await withdrawNotifications(trx, `entry:${id}`);
 }
 
 export async function restoreEntry(

@@ -3,15 +3,23 @@ import type {
   SentPush,
 } from '@village/contract/notifications/notification';
 import {pushSchema} from '@village/contract/notifications/schemas';
-import {readTopic} from '@village/contract/notifications/topics';
+import {
+  readTarget,
+  SECTIONS,
+  type PushTargetType,
+  type Target,
+} from '@village/contract/notifications/target';
+import {readTopic, type Topic} from '@village/contract/notifications/topics';
 
 import type {Context} from '../context';
 import {wholePage} from '../db/paging';
-import type {Trx} from '../db/tables';
+import type {Db, Trx} from '../db/tables';
 import {transact} from '../db/write';
 import {findEntry} from '../entries/store';
+import {features} from '../features';
 import type {Api} from '../http/api';
 import {found, invalid} from '../http/refusals';
+import type {VillageRecord} from '../villages/lookup';
 import {toNotification} from './deliveries';
 import {deviceCount} from './followers';
 import {notifyTopics} from './notify';
@@ -19,21 +27,43 @@ import {pushQuotaOf} from './quota';
 
 const HISTORY_LENGTH = 20;
 
-async function sendPush(
-  trx: Trx,
-  village: string,
-  {topic, title, body, target = null, requestId}: NewPush,
-): Promise<SentPush> {
+async function checkTopic(db: Db, village: string, topic: Topic) {
   const {village: owner, entryId} = readTopic(topic);
   if (
     owner !== village ||
-    (entryId && !(await findEntry(trx, village, entryId)))
+    (entryId && !(await findEntry(db, village, entryId)))
   ) {
     throw invalid('topic', {
       fr: 'Choisissez un thème de votre village.',
       en: 'Choose one of your village’s topics.',
     });
   }
+}
+
+/** Whatever has a link preview is open to the public. */
+async function checkTarget(
+  context: Context,
+  village: VillageRecord,
+  target: Target,
+) {
+  const {type, id} = readTarget(target);
+  const section = SECTIONS[type as PushTargetType];
+  const preview = features.find(each => each.previews?.[section])?.previews?.[
+    section
+  ];
+  if (!(await preview?.(context, village, id))) {
+    throw invalid('target', {
+      fr: 'Ce contenu n’est pas, ou plus, visible dans votre village.',
+      en: 'This item is not, or no longer, shown in your village.',
+    });
+  }
+}
+
+async function sendPush(
+  trx: Trx,
+  village: string,
+  {topic, title, body, target = null, requestId}: NewPush,
+): Promise<SentPush> {
   // With no author: the push is the village's, and its sender's phone shows that it left.
   await notifyTopics(trx, [topic], {
     village,
@@ -46,7 +76,9 @@ async function sendPush(
   return {devices: await deviceCount(trx, topic)};
 }
 
-export function pushRoutes(api: Api, {db}: Context): void {
+export function pushRoutes(api: Api, context: Context): void {
+  const {db} = context;
+
   api.route(
     'POST /villages/:slug/pushes',
     {
@@ -54,7 +86,13 @@ export function pushRoutes(api: Api, {db}: Context): void {
       access: 'operator',
       body: pushSchema,
     },
-    ({village, body}) => transact(db, trx => sendPush(trx, village.slug, body)),
+    async ({village, body}) => {
+      await checkTopic(db, village.slug, body.topic);
+      if (body.target) {
+        await checkTarget(context, village, body.target);
+      }
+      return transact(db, trx => sendPush(trx, village.slug, body));
+    },
   );
 
   api.route(

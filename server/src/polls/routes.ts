@@ -5,6 +5,7 @@ import type {Context} from '../context';
 import {pageOf} from '../db/paging';
 import {writeVillage} from '../db/write';
 import type {Api} from '../http/api';
+import {withdrawNotifications} from '../notifications/withdraw';
 import {castVote, createPoll, editPoll} from './editing';
 import {pollDeadlines, pollsFor, presentPolls, requirePoll} from './store';
 
@@ -78,6 +79,7 @@ export function pollRoutes(api: Api, {db}: Context): void {
       writeVillage(db, slug, async trx => {
         await requirePoll(trx, slug, id, caller);
         await trx.deleteFrom('polls').where('id', '=', id).execute();
+        await withdrawNotifications(trx, `poll:${id}`);
       }),
   );
 

@@ -5,6 +5,7 @@ declare module '../../navigation/feature' {
   interface ScreenParams {
     Notifications: NoParams;
     Topics: NoParams;
+    PushComposer: NoParams;
   }
 }
 
@@ -25,10 +26,23 @@ export const notifications: Feature = {
       path: 'topics',
       load: () => import('./Topics/TopicsScreen').then(m => m.TopicsScreen),
     },
+    PushComposer: {
+      path: 'console/push',
+      guard: 'operator',
+      load: () =>
+        import('./Composer/PushComposerScreen').then(m => m.PushComposerScreen),
+    },
   },
   menu: [
     {...topicsRow, place: 'more', order: 45},
     {...topicsRow, place: 'account', order: 30},
+    {
+      place: 'console',
+      screen: 'PushComposer',
+      icon: 'bell-ring-outline',
+      label: {fr: 'Envoyer une notification', en: 'Send a push'},
+      order: 5,
+    },
   ],
   Effect: PushEffect,
 };
