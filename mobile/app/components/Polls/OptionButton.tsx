@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     left: 0,
+    zIndex: -1,
     backgroundColor: colors.tintStrong,
   },
 });

@@ -8,6 +8,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {usePollTexts} from '../../locales/polls';
 import {layout} from '../../styles/layout';
+import {space} from '../../styles/theme';
 import {Button} from '../../ui/Button';
 import {TextField} from '../../ui/fields/TextField';
 import {IconButton} from '../../ui/IconButton';
@@ -37,6 +38,7 @@ export function OptionFields({control, locked}: Props) {
           </View>
           {!locked && fields.length > MIN_OPTIONS && (
             <IconButton
+              style={styles.remove}
               icon="close"
               label={t('removeOption', {position: index + 1})}
               onPress={() => remove(index)}
@@ -57,5 +59,7 @@ export function OptionFields({control, locked}: Props) {
 }
 
 const styles = StyleSheet.create({
-  option: {alignItems: 'flex-end'},
+  option: {alignItems: 'flex-start'},
+  // Level with the box, under its label.
+  remove: {marginTop: space.xl},
 });
