@@ -10,7 +10,7 @@ export const usePushComposerTexts = defineTexts('pushComposer', {
   followersOf: {fr: 'Abonnés d’une fiche', en: 'Followers of an entry'},
   title: {fr: 'Titre', en: 'Title'},
   body: {fr: 'Message', en: 'Message'},
-  targetType: {fr: 'En la touchant, on ouvre', en: 'Tapping it opens'},
+  targetType: {fr: 'La notification ouvre', en: 'Tapping it opens'},
   nothing: {fr: 'Le message seul', en: 'Just the message'},
   event: {fr: 'Un événement', en: 'An event'},
   announcement: {fr: 'Une actualité', en: 'An announcement'},

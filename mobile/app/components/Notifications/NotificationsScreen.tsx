@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {pathToOpen} from '@village/contract/notifications/target';
 import {useEffect, useState} from 'react';
 
@@ -10,23 +9,24 @@ import {EmptyState} from '../../ui/EmptyState';
 import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/Screen';
 import {NotificationCard} from './NotificationCard';
+import {useIsLookedAt} from './useIsLookedAt';
 import {useNotifications} from './useNotifications';
 
 export function NotificationsScreen() {
   const t = useNotificationTexts();
   const go = useGo();
-  const isFocused = useIsFocused();
+  const isLookedAt = useIsLookedAt();
   const {reading, items} = useNotifications();
   // Looking at the list reads it, yet what was new stays marked until it closes.
   const [newIds, setNewIds] = useState<string[]>([]);
 
   useEffect(() => {
-    if (isFocused && items) {
+    if (isLookedAt && items) {
       const unread = items.filter(item => isUnread(item));
       setNewIds(ids => [...ids, ...unread.map(({id}) => id)]);
       markSeen(items.filter(({readAt}) => readAt === null));
     }
-  }, [isFocused, items]);
+  }, [isLookedAt, items]);
 
   const topics = {label: t('chooseTopics'), onPress: () => go.push('Topics')};
   return (
