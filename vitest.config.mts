@@ -1,15 +1,27 @@
 import {defineConfig} from 'vitest/config';
 
+const quick = {
+  setupFiles: ['contract/test/seed.ts'],
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+};
+
 export default defineConfig({
   test: {
     projects: [
       {
         test: {
+          ...quick,
           name: 'quick',
           include: ['contract/**/*.test.ts', 'server/**/*.test.ts'],
-          setupFiles: ['contract/test/seed.ts'],
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          ...quick,
+          name: 'postgres',
+          include: ['server/**/*.test.ts'],
+          globalSetup: ['server/test/postgres.ts'],
         },
       },
       {
