@@ -109,8 +109,8 @@ export interface PreviewRow {
 
 export interface ImportPreview {
   rows: PreviewRow[];
-  /** Associations whose contact details wait for `withContacts`. */
-  withheld: number;
+  /** About the file as a whole. */
+  remarks: string[];
   /** How many more entries the village can hold. */
   room: number;
 }

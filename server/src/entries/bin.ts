@@ -49,6 +49,15 @@ export async function restoreEntry(
   return entry;
 }
 
+/** Removes entries for good, with all that belongs to them. */
+export async function eraseEntries(trx: Trx, ids: string[]): Promise<void> {
+  for (const feature of features) {
+    await feature.forgetEntries?.(trx, ids);
+  }
+  await deletePhotos(trx, ids.map(logoHolder));
+  await trx.deleteFrom('entries').where('id', 'in', ids).execute();
+}
+
 export async function purgeDeletedEntries(db: Db): Promise<void> {
   const overdue = await db
     .selectFrom('entries')
@@ -56,12 +65,6 @@ export async function purgeDeletedEntries(db: Db): Promise<void> {
     .where('deletedAt', '<', restorableSince())
     .execute();
   for (const {id, village} of overdue) {
-    await writeVillage(db, village, async trx => {
-      for (const feature of features) {
-        await feature.forgetEntries?.(trx, [id]);
-      }
-      await deletePhotos(trx, [logoHolder(id)]);
-      await trx.deleteFrom('entries').where('id', '=', id).execute();
-    });
+    await writeVillage(db, village, trx => eraseEntries(trx, [id]));
   }
 }

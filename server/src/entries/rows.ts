@@ -70,7 +70,9 @@ export function toColumns(changes: EntryChanges): Partial<EntryRow> {
   );
 }
 
+const BLANK_COLUMNS = toColumns(BLANK);
+
 export function newEntryRow(village: string, entry: NewEntry): EntryRow {
   const identity = {id: newId(), village, createdAt: now(), deletedAt: null};
-  return {...toColumns(BLANK), ...toColumns(entry), ...identity} as EntryRow;
+  return {...BLANK_COLUMNS, ...toColumns(entry), ...identity} as EntryRow;
 }

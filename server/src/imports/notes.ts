@@ -46,6 +46,11 @@ export const WARNINGS = {
   },
 };
 
+export const unreadSheet = (sheet: string): Localised => ({
+  fr: `La feuille « ${sheet} » n’est pas lue : aucune ligne d’en-tête (Nom, Adresse…) n’y est reconnue.`,
+  en: `The sheet “${sheet}” is not read: no header row (Name, Address…) was recognised in it.`,
+});
+
 /** Why a row is left out. */
 export const SKIPS = {
   noName: {fr: 'Cette ligne n’a pas de nom.', en: 'This row has no name.'},

@@ -32,6 +32,8 @@ export interface Table {
   sheets: Sheet[];
   rows: TableRow[];
   elsewhere: number;
+  /** Worksheets that have content but no header. */
+  unreadSheets: string[];
 }
 
 export interface Commune {

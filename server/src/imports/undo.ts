@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 
 import type {Db, Trx} from '../db/tables';
 import {writeVillage} from '../db/write';
+import {eraseEntries} from '../entries/bin';
 import {updateEntry} from '../entries/store';
 import {conflict} from '../http/refusals';
 import type {Trace} from './apply';
@@ -99,7 +100,8 @@ export function undoImport(
 
     await saveMemories(trx, memories);
     for (const ids of inBatches(removed)) {
-      await trx.deleteFrom('entries').where('id', 'in', ids).execute();
+      await eraseEntries(trx, ids);
+      // Unlike a deleted entry, an undone one may be imported again.
       await trx.deleteFrom('importMemories').where('id', 'in', ids).execute();
     }
     return {removed: removed.length, ...result};

@@ -21,21 +21,21 @@ const LIST: HeaderPatterns = {
   name: [
     'enseignes?|nomenseigne|nomcommercial|denominationusuelle|tradingname',
     `(?:nom|titre|intitule|denomination|name|title)s?(?:${SUBJECT})+|${SUBJECT}name|raisonsociale|denomination(?:sociale)?|nomraisonsociale|raisonsocialenom`,
-    'noms?|names?|nomcomplet|nomprenom|prenomnom|titre|title|intitule|designation',
-    `${SUBJECT}|namefr|officialname`,
+    'noms?|names?|nomcomplet|nomprenom|prenomnom|nomofficiel|nomusuel|titre|title|intitule|designation|libelle',
+    `(?!lieus?$)${SUBJECT}|namefr|officialname`,
   ],
   kind: ['kind|typefiche|commerceassociation'],
   category: [
     'sous(?:categorie|type|rubrique|theme)s?|subcategory|specialite',
     'craft|healthcare|amenity|office|tourism|leisure',
     `(?:libelle|type|nature)?activites?(?:principale|exercee)?${OF}|professions?|activity|disciplines?|libelle(?:naf|ape)`,
-    `categories?${OF}|category|type${OF}|${SUBJECT}type|rubriques?`,
+    `categories?${OF}|category|type${OF}|nature(?:${SUBJECT})|${SUBJECT}type|rubriques?`,
     '(?:secteur|domaine)s?(?:activites?)?|themes?|thematiques?|famille|sector|sport',
     '(?:code)?(?:naf|ape|apet)+',
   ],
   trade: ['metiers?|trade'],
   description: [
-    `(?:description|descriptif|presentation|objet(?:social)?|but|resume|about|summary|purpose)${OF}(?:fr|courte|longue)?`,
+    `(?:description|descriptif|presentation|objet(?:social)?|but|resume|about|summary|purpose)(?:activites?)?${OF}(?:fr|courte|longue)?`,
   ],
   streetNumber: [
     `${NUMBER}(?:voie|rue|voirie)|(?:addr|contact)?housenumber|streetnumber`,
@@ -46,30 +46,30 @@ const LIST: HeaderPatterns = {
   address: [
     `(?:adresse|address|addr)s?(?:postale|complete|full|ligne|line)?${OF}|siege(?:social)?|streetaddress`,
     '(?:nom|libelle|adresse)?(?:rue|voie)|(?:addr|contact)?street(?:name)?',
-    'complement(?:adresse)?|adressecomplement|lieudit|hameau|addrplace|addrhamlet',
+    'complement(?:adresse)?|adressecomplement|lieudit|hameau|localisation|addrplace|addrhamlet',
   ],
   postcode: [
-    'cp|codepostale?|(?:addr|contact)?postcode|postalcode|zip(?:code)?',
+    `(?:cp|codepostale?)${OF}|(?:addr|contact)?postcode|postalcode|zip(?:code)?`,
   ],
   town: [
-    '(?:nom|libelle)?(?:commune|ville)|localite|(?:addr|contact)?city|town|village|comnom|nomcom|(?:cp|codepostal)(?:ville|commune)',
+    `(?:nom|libelle)?(?:commune|ville)${OF}|localite|(?:addr|contact|town)?city|town|village|comnom|nomcom|(?:cp|codepostal)(?:ville|commune)`,
   ],
   insee: [
-    '(?:code|cod|com|ref|n|numero)?insee(?:com|commune|code)?|codecommune(?:insee)?|communeinsee|communecode|depcom|codgeo|citycode|comcode',
+    `(?:code|cod|com|ref|n|numero)?insee(?:com|commune|code)?|code(?:officiel)?commune(?:insee)?${OF}|communeinsee|communecode|depcom|codgeo|citycode|comcode`,
   ],
   phone: [
-    `${NUMBER}?(?:contact)?(?:tel|telephone|phone|fixe|landline)s?(?:fixe|number|fax)?${OF}`,
+    `${NUMBER}?(?:contact)?(?:tel|telephone|phone|fixe|landline)s?(?:fixe|fax|${NUMBER})?${OF}|coordonneestelephoniques`,
     `${NUMBER}?(?:contact)?(?:tel|telephone)?(?:portable|mobile|port|gsm|cell)(?:phone|number)?${OF}`,
   ],
   email: [
     `(?:adresse|contact)?(?:e?mail|courriel|mel)s?(?:address)?${OF}|adresseelectronique`,
   ],
   website: [
-    `(?:adresse|contact|url|lien|page)?(?:site(?:web|internet)?|website|web|internet)(?:url)?${OF}`,
+    `(?:adresse|contact|url|lien|page)?(?:site(?:web|internet)?|website|web|internet)(?:url|address|facebook)?${OF}`,
     'url|lien|homepage',
   ],
   socialLinks: [
-    '(?:contact|page|lien|url|compte)?(?:facebook|instagram|twitter|youtube|linkedin|tiktok)(?:url|page)?|reseaux?socia(?:l|ux)|social(?:links|media)?',
+    '(?:contact|page|lien|url|compte)?(?:facebook|instagram|twitter|youtube|linkedin|tiktok)(?:url|page)?|reseaux|reseaux?socia(?:l|ux)|social(?:links|media)?',
   ],
   hours: [
     '(?:jours)?(?:horaires?|heures)(?:ouvertures?)?|(?:opening|business)?hours|openingtimes|(?:jours)?ouvertures?|permanences?',
@@ -90,7 +90,7 @@ const LIST: HeaderPatterns = {
     '(?:coord)?x(?:wgs)?',
   ],
   position: [
-    '(?:coordonnees|coordinates|coords?|position)(?:gps|geo|geographiques?)?|gps|geo(?:point|localisation|location|metry|metrie|m)?|pointgeo|wkt|lat(?:lng|lon|long)|latitudelongitude',
+    '(?:coordonnees|coordinates|coords?|position)(?:gps|geo|geographiques?)?|gps|geo(?:pointd?|localisation|location|metry|metrie|m)?|pointgeo|wkt|lat(?:lng|lon|long)|latitudelongitude',
   ],
   firstName: ['prenoms?|firstname'],
   lastName: ['nomfamille|lastname|surname'],

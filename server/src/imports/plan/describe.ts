@@ -6,6 +6,7 @@ import type {
 } from '@village/contract/imports/imports';
 import type {Language, Localised} from '@village/contract/language';
 
+import {unreadSheet} from '../notes';
 import {locate, type Table} from '../table';
 import type {Known} from './known';
 import type {Step} from './step';
@@ -15,6 +16,9 @@ export const countOf = (steps: Step[], action: RowAction) =>
 
 export const withheldIn = (steps: Step[]) =>
   steps.filter(step => step.withheld).length;
+
+const remarksOn = (table: Table, language: Language) =>
+  table.unreadSheets.map(sheet => unreadSheet(sheet)[language]);
 
 export function toResult(
   table: Table,
@@ -35,9 +39,10 @@ export function toResult(
     skipped: steps.flatMap(step =>
       step.reason ? noteOn(step, step.reason) : [],
     ),
-    warnings: steps.flatMap(step =>
-      step.warnings.map(text => noteOn(step, text)),
-    ),
+    warnings: [
+      ...remarksOn(table, language).map(reason => ({row: 1, reason})),
+      ...steps.flatMap(step => step.warnings.map(text => noteOn(step, text))),
+    ],
   };
 }
 
@@ -63,7 +68,7 @@ export function toPreview(
         warnings: step.warnings.map(text => text[language]),
       };
     }),
-    withheld: withheldIn(steps),
+    remarks: remarksOn(table, language),
     room: MAX_ENTRIES_PER_VILLAGE - known.filter(one => !one.deleted).length,
   };
 }

@@ -9,15 +9,15 @@ import type {Known} from './known';
 import {keyed, type Keyed, mainKey, matchRows} from './match';
 import {create, skip, type Step, update} from './step';
 
-/** "Total" is also a filling station, which has more to say than a name. */
+/** "Total" is also a filling station, but one with an address or a trade. */
 const FOOTER =
   /^(?:(?:sous.)?total\b|nombre\b|(?:derniere )?mise? a jour|sources? ?:|(?:export|edit|imprim|gener)ee? le|(?:generated|exported|printed) (?:on|by)|page \d|notes? ?:|n\.?b\.? ?:|\* |# |[^\p{L}\d]+$)/u;
 
 function isFooter({name, ids, values}: Candidate): boolean {
-  const {address, phone, lat, trade, category} = values;
+  const {address, trade, category} = values;
   return (
     FOOTER.test(fold(name)) &&
-    [address, phone, lat, trade ?? undefined, category, ids[0]].every(
+    [address, trade ?? undefined, category, ids[0]].every(
       value => value === undefined,
     )
   );

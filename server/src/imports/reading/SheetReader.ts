@@ -3,10 +3,10 @@ import {fold} from '@village/contract/text/fold';
 
 import {recogniseHeaders} from '../columns/recognise';
 import {kindNamedIn} from '../rows/kind';
-import {cleanCell} from './cells';
+import {cleanCell, filledCount} from './cells';
 import {isInCommune} from './commune';
 import {FAULTS, FileFault} from './faults';
-import {filledCount, findHeader, HEADER_SEARCH_ROWS} from './header';
+import {findHeader, HEADER_SEARCH_ROWS} from './header';
 import type {TableBuilder} from './TableBuilder';
 
 interface Line {

@@ -21,6 +21,7 @@ export class TableBuilder {
     sheets: [],
     rows: [],
     elsewhere: 0,
+    unreadSheets: [],
   };
   private characters = 0;
 
@@ -62,6 +63,10 @@ export class TableBuilder {
         throw new FileFault(FAULTS.unpacksTooLarge);
       }
     };
+  }
+
+  passOver(sheet: string): void {
+    this.table.unreadSheets.push(sheet);
   }
 
   countElsewhere(): void {

@@ -30,3 +30,5 @@ export function cleanCell(raw: string): string {
   // Exports write ="0261910001" to keep a leading zero.
   return text.replace(/^="(\d+)"$/, '$1');
 }
+
+export const filledCount = (cells: string[]) => cells.filter(Boolean).length;

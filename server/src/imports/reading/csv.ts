@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import {cleanCell} from './cells';
+import {cleanCell, filledCount} from './cells';
 import {FAULTS, FileFault} from './faults';
-import {filledCount, findHeader, HEADER_SEARCH_ROWS} from './header';
+import {findHeader, HEADER_SEARCH_ROWS} from './header';
 import {SheetReader} from './SheetReader';
 import type {TableBuilder} from './TableBuilder';
 

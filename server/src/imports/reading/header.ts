@@ -1,11 +1,10 @@
 import {MAX_IMPORT_COLUMNS} from '@village/contract/imports/imports';
 
 import {recogniseHeaders} from '../columns/recognise';
+import {filledCount} from './cells';
 
 /** How many filled rows of titles and notes may come before the header. */
 export const HEADER_SEARCH_ROWS = 30;
-
-export const filledCount = (cells: string[]) => cells.filter(Boolean).length;
 
 /** How many different fields a row would name if it were the header. */
 function scoreOf(cells: string[]): number {

@@ -33,7 +33,10 @@ test('every sheet with a header is read, each with its own columns and kind', as
       trade: null,
     },
   ]);
-  expect((await tableOf(file)).rows.map(row => row.line)).toEqual([4, 2]);
+  expect(await tableOf(file)).toMatchObject({
+    rows: [{line: 4}, {line: 2}],
+    unreadSheets: ['Notice'],
+  });
 });
 
 test('a workbook that unpacks too far is refused, even if it hides its size', async () => {

@@ -59,7 +59,7 @@ function textOf(cell: unknown): string {
   return instant < '1905' ? instant.slice(11, 16) : instant.slice(0, 10);
 }
 
-/** Reads every sheet that has a header; notes and pick-lists have none. */
+/** Reads every sheet that has a header, or else the first. */
 export async function readXlsx(
   bytes: Buffer,
   table: TableBuilder,
@@ -73,9 +73,13 @@ export async function readXlsx(
       return {sheet, data, top, header: findHeader(top)};
     })
     .filter(({top}) => top.length > 0);
-  const lists = sheets.filter(({header}) => header);
+  const hasList = sheets.some(({header}) => header);
 
-  for (const {sheet, data} of lists.length > 0 ? lists : sheets.slice(0, 1)) {
+  for (const [rank, {sheet, data, header}] of sheets.entries()) {
+    if (hasList ? !header : rank > 0) {
+      table.passOver(sheet);
+      continue;
+    }
     const reader = new SheetReader(table, sheet);
     data.forEach((cells, index) => reader.add(index + 1, cells.map(textOf)));
     reader.flush();

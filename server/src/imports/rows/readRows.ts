@@ -4,7 +4,7 @@ import type {Position} from '@village/contract/villages/distance';
 import {invalid} from '../../http/refusals';
 import {WARNINGS} from '../notes';
 import {mapPaced} from '../pace';
-import {filledCount} from '../reading/header';
+import {filledCount} from '../reading/cells';
 import type {Table} from '../table';
 import type {Candidate} from './candidate';
 import {isListOfClubs} from './kind';

@@ -10,6 +10,7 @@ import {useReviewTexts} from '../../../locales/importReview';
 import {ChoiceRow} from '../../../ui/ChoiceRow';
 import type {Option} from '../../../ui/fields/option';
 import {SelectInput} from '../../../ui/fields/SelectInput';
+import {Notice} from '../../../ui/Notice';
 import {Text} from '../../../ui/Text';
 import type {Choices} from './usePreview';
 
@@ -53,6 +54,9 @@ export function FileChoices({draft, choices, preview, onChoose}: Props) {
           </Text>
         )}
       </View>
+      {preview?.remarks.map(remark => (
+        <Notice key={remark} message={remark} />
+      ))}
       {preview && (
         <SelectInput
           label={t('kind')}
