@@ -1,5 +1,6 @@
 import type {Entry, EntryFields} from '@village/contract/directory/entry';
 import {readHours} from '@village/contract/hours/readHours';
+import {LRUCache} from 'lru-cache';
 
 import {flag} from '../db/tables';
 import {newId, now} from '../db/values';
@@ -52,10 +53,17 @@ export function toEntry(row: EntryRow): Entry {
   };
 }
 
+/** An import brings the same hours many times over. */
+const schedules = new LRUCache<string, Pick<Entry, 'schedule'>>({
+  max: 1000,
+  memoMethod: hours => ({schedule: readHours(hours)}),
+});
+
 /** The columns that hold these changes. New hours bring their schedule with them. */
 export function toColumns(changes: EntryChanges): Partial<EntryRow> {
   const {hours} = changes;
-  const schedule = hours === undefined ? undefined : hours && readHours(hours);
+  const schedule =
+    hours === undefined ? undefined : hours && schedules.memo(hours).schedule;
   const values = {...changes, schedule, updatedAt: now()};
   const columns: Record<string, unknown> = {...values};
   for (const name of JSON_COLUMNS) {

@@ -4,8 +4,8 @@ import type {ImportOrder} from '@village/contract/imports/imports';
 import type {Db, Trx} from '../db/tables';
 import {newId, now} from '../db/values';
 import {writeVillage} from '../db/write';
-import {type NewEntry, newEntryRow} from '../entries/rows';
-import {ensureRoomFor, insertEntries, updateEntry} from '../entries/store';
+import {type NewEntry, newEntryRow, toColumns} from '../entries/rows';
+import {ensureRoomFor, insertEntries} from '../entries/store';
 import type {EntryRow} from '../entries/tables';
 import type {VillageRecord} from '../villages/lookup';
 import {loadKnown, memoryRow, saveMemories} from './memories';
@@ -58,6 +58,7 @@ async function prepare(db: Db, job: ImportJob) {
   const revision = await revisionOf(db, slug);
   const steps = await rehearse(db, job);
   const created: EntryRow[] = [];
+  const updated = new Map<string, Partial<EntryRow>>();
   const memories: ReturnType<typeof memoryRow>[] = [];
   const journal: Trace[] = [];
 
@@ -68,6 +69,9 @@ async function prepare(db: Db, job: ImportJob) {
       memories.push(memoryRow(slug, row.id, memory));
       journal.push({id: row.id, createdAt: row.updatedAt});
     } else if (known?.entry && memory) {
+      if (action === 'update') {
+        updated.set(known.id, toColumns(values));
+      }
       const row = memoryRow(slug, known.id, memory);
       if (row.memory !== JSON.stringify(known.memory)) {
         memories.push(row);
@@ -81,25 +85,33 @@ async function prepare(db: Db, job: ImportJob) {
       }
     }
   });
-  return {revision, steps, created, memories, journal};
+  return {
+    revision,
+    steps,
+    created,
+    updated,
+    memories,
+    journal: JSON.stringify(journal),
+  };
 }
 
 async function write(
   trx: Trx,
   {village: {slug: village}, fileName}: ImportJob,
-  {steps, created, memories, journal}: Awaited<ReturnType<typeof prepare>>,
+  {created, updated, memories, journal}: Awaited<ReturnType<typeof prepare>>,
 ): Promise<void> {
   await insertEntries(trx, village, created);
-  for (const {action, known, values} of steps) {
-    if (action === 'update' && known) {
-      await updateEntry(trx, known.id, values);
-    }
+  for (const [id, columns] of updated) {
+    await trx
+      .updateTable('entries')
+      .set(columns)
+      .where('id', '=', id)
+      .execute();
   }
   await saveMemories(trx, memories);
 
   // An import that changes nothing leaves the previous one undoable.
-  const updated = countOf(steps, 'update');
-  if (created.length + updated > 0) {
+  if (created.length + updated.size > 0) {
     await trx.deleteFrom('imports').where('village', '=', village).execute();
     await trx
       .insertInto('imports')
@@ -109,8 +121,8 @@ async function write(
         createdAt: now(),
         fileName,
         created: created.length,
-        updated,
-        journal: JSON.stringify(journal),
+        updated: updated.size,
+        journal,
       })
       .execute();
   }
