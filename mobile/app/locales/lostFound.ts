@@ -9,8 +9,14 @@ export const useReportTexts = defineTexts('lostFound', {
   object: {fr: 'Objets', en: 'Objects'},
   identified: {fr: 'Identifié', en: 'Has an ID'},
   seen_one: {fr: 'vu 1 fois depuis', en: 'seen once since'},
-  seen_other: {fr: 'vu {{count}} fois depuis', en: 'seen {{count}} times since'},
-  ownChip: {fr: 'Numéro d’identification, visible de vous uniquement : {{chip}}', en: 'ID number, which only you can see: {{chip}}'},
+  seen_other: {
+    fr: 'vu {{count}} fois depuis',
+    en: 'seen {{count}} times since',
+  },
+  ownChip: {
+    fr: 'Numéro d’identification, visible de vous uniquement : {{chip}}',
+    en: 'ID number, which only you can see: {{chip}}',
+  },
 
   lostResolve: {fr: 'Je l’ai retrouvé', en: 'Mark as resolved'},
   foundResolve: {fr: 'Je l’ai rendu', en: 'Mark as resolved'},
@@ -22,19 +28,31 @@ export const useReportTexts = defineTexts('lostFound', {
   },
 
   lostMatches: {fr: 'Peut-être le vôtre ?', en: 'Could this be yours?'},
-  foundMatches: {fr: 'Peut-être son propriétaire ?', en: 'Could this be its owner?'},
+  foundMatches: {
+    fr: 'Peut-être son propriétaire ?',
+    en: 'Could this be its owner?',
+  },
   noMatches: {
     fr: 'Aucune annonce ne ressemble à la vôtre pour l’instant. Nous vous préviendrons si cela change.',
     en: 'No report looks like yours so far. We will tell you if one does.',
   },
   dismiss: {fr: 'Ce n’est pas ça', en: 'Not a match'},
-  dismissTitle: {fr: 'Écarter cette suggestion ?', en: 'Dismiss this suggestion?'},
-  dismissMessage: {fr: '« {{title}} » ne vous sera plus proposé.', en: '“{{title}}” will not be suggested again.'},
+  dismissTitle: {
+    fr: 'Écarter cette suggestion ?',
+    en: 'Dismiss this suggestion?',
+  },
+  dismissMessage: {
+    fr: '« {{title}} » ne vous sera plus proposé.',
+    en: '“{{title}}” will not be suggested again.',
+  },
   dismissConfirm: {fr: 'Écarter', en: 'Dismiss'},
 
   dropOff: {fr: 'Où le récupérer', en: 'Where to collect it'},
   townHall: {fr: 'Mairie', en: 'Town hall'},
-  dropOffGone: {fr: 'Le lieu de dépôt n’est plus dans l’annuaire.', en: 'The drop-off point is no longer in the directory.'},
+  dropOffGone: {
+    fr: 'Le lieu de dépôt n’est plus dans l’annuaire.',
+    en: 'The drop-off point is no longer in the directory.',
+  },
 
   whatNext: {fr: 'Les bons réflexes', en: 'What to do next'},
   lostAnimalAdvice: {

@@ -8,10 +8,19 @@ export const useReportFormTexts = defineTexts('reportForm', {
   category: {fr: 'Quoi ?', en: 'What?'},
   animal: {fr: 'Un animal', en: 'An animal'},
   object: {fr: 'Un objet', en: 'An object'},
-  animalTitle: {fr: 'Chatte tigrée, collier rouge', en: 'Tabby cat, red collar'},
+  animalTitle: {
+    fr: 'Chatte tigrée, collier rouge',
+    en: 'Tabby cat, red collar',
+  },
   objectTitle: {fr: 'Trousseau de trois clés', en: 'Ring of three keys'},
-  animalDescription: {fr: 'Robe, taille, caractère, signes particuliers…', en: 'Coat, size, temper, special marks…'},
-  objectDescription: {fr: 'Couleur, marque, signes particuliers…', en: 'Colour, brand, special marks…'},
+  animalDescription: {
+    fr: 'Robe, taille, caractère, signes particuliers…',
+    en: 'Coat, size, temper, special marks…',
+  },
+  objectDescription: {
+    fr: 'Couleur, marque, signes particuliers…',
+    en: 'Colour, brand, special marks…',
+  },
   keepOneDetail: {
     fr: 'Gardez un détail pour vous : il permettra de reconnaître le vrai propriétaire.',
     en: 'Keep one detail back: it will tell you who the real owner is.',

@@ -10,13 +10,22 @@ export const useSightingTexts = defineTexts('sightings', {
   placeExample: {fr: 'Derrière l’église', en: 'Behind the church'},
   when: {fr: 'Quand ?', en: 'When?'},
   note: {fr: 'Précisions', en: 'Details'},
-  noteExample: {fr: 'Direction prise, état…', en: 'Which way it went, how it looked…'},
+  noteExample: {
+    fr: 'Direction prise, état…',
+    en: 'Which way it went, how it looked…',
+  },
   photo: {fr: 'Photo', en: 'Photo'},
   addPhoto: {fr: 'Ajouter une photo', en: 'Add a photo'},
   send: {fr: 'Envoyer', en: 'Send'},
-  sent: {fr: 'Merci ! Son propriétaire est prévenu.', en: 'Thank you! Its owner has been told.'},
+  sent: {
+    fr: 'Merci ! Son propriétaire est prévenu.',
+    en: 'Thank you! Its owner has been told.',
+  },
   timeline: {fr: 'Témoignages', en: 'Sightings'},
   earlier: {fr: 'Voir les plus anciens', en: 'Show earlier ones'},
-  remove: {fr: 'Retirer le témoignage « {{place}} »', en: 'Remove the sighting “{{place}}”'},
+  remove: {
+    fr: 'Retirer le témoignage « {{place}} »',
+    en: 'Remove the sighting “{{place}}”',
+  },
   removeTitle: {fr: 'Retirer ce témoignage ?', en: 'Remove this sighting?'},
 });

@@ -8,5 +8,11 @@ import {useAdLabels} from './useAdLabels';
 export function AdCard({ad}: {ad: Classified}) {
   const {category, price} = useAdLabels(ad);
   const {age} = usePostStatus(ad);
-  return <PostCard post={ad} subtitle={joinParts(category, age)} status={price ? {text: price, tone: 'accent'} : null} />;
+  return (
+    <PostCard
+      post={ad}
+      subtitle={joinParts(category, age)}
+      status={price ? {text: price, tone: 'accent'} : null}
+    />
+  );
 }

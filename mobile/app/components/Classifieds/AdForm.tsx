@@ -1,4 +1,8 @@
-import {AD_CATEGORIES, AD_CATEGORY_IDS, adCategoryOf} from '@village/contract/classifieds/categories';
+import {
+  AD_CATEGORIES,
+  AD_CATEGORY_IDS,
+  adCategoryOf,
+} from '@village/contract/classifieds/categories';
 import type {Classified} from '@village/contract/classifieds/classified';
 import {classifiedSchema} from '@village/contract/classifieds/schemas';
 
@@ -21,7 +25,10 @@ export function AdForm({ad}: {ad?: Classified}) {
     category: ad ? adCategoryOf(ad.category) : '',
     priceCents: ad?.priceCents ?? null,
   };
-  const screen = usePostForm({type: 'classified', post: ad, schema: classifiedSchema, values}, t('newTitle'));
+  const screen = usePostForm(
+    {type: 'classified', post: ad, schema: classifiedSchema, values},
+    t('newTitle'),
+  );
   const {control} = screen.form;
 
   return (
@@ -29,7 +36,10 @@ export function AdForm({ad}: {ad?: Classified}) {
       <ContentFields
         type="classified"
         control={control}
-        examples={{title: t('titleExample'), description: t('descriptionExample')}}
+        examples={{
+          title: t('titleExample'),
+          description: t('descriptionExample'),
+        }}
       />
       <SelectField
         control={control}

@@ -1,4 +1,9 @@
-import {AD_CATEGORIES, AD_CATEGORY_IDS, adCategoryOf, type AdCategory} from '@village/contract/classifieds/categories';
+import {
+  AD_CATEGORIES,
+  AD_CATEGORY_IDS,
+  adCategoryOf,
+  type AdCategory,
+} from '@village/contract/classifieds/categories';
 import {useState} from 'react';
 
 import {useLanguage} from '../../locales/useLanguage';

@@ -9,7 +9,14 @@ declare module '../../navigation/feature' {
 
 export const classifieds: Feature = {
   screens: {
-    Ad: {path: 'classifieds/:id', load: () => import('./AdScreen').then(m => m.AdScreen)},
-    AdForm: {path: 'ad-form', guard: 'user', load: () => import('./AdFormScreen').then(m => m.AdFormScreen)},
+    Ad: {
+      path: 'classifieds/:id',
+      load: () => import('./AdScreen').then(m => m.AdScreen),
+    },
+    AdForm: {
+      path: 'ad-form',
+      guard: 'user',
+      load: () => import('./AdFormScreen').then(m => m.AdFormScreen),
+    },
   },
 };

@@ -5,5 +5,7 @@ import {useReportLabels} from './useReportLabels';
 
 export function ReportCard({report}: {report: LostFound}) {
   const {when, where, tone} = useReportLabels(report);
-  return <PostCard post={report} subtitle={where} status={{text: when, tone}} />;
+  return (
+    <PostCard post={report} subtitle={where} status={{text: when, tone}} />
+  );
 }

@@ -1,4 +1,8 @@
-import type {LostFound, ReportCategory, ReportKind} from '@village/contract/lostfound/report';
+import type {
+  LostFound,
+  ReportCategory,
+  ReportKind,
+} from '@village/contract/lostfound/report';
 import {useState} from 'react';
 
 import {useReportTexts} from '../../locales/lostFound';
@@ -15,16 +19,25 @@ export function ReportList({query}: {query: string}) {
   const [isNearby] = useState(false);
   const [kind, setKind] = useState<ReportKind>();
   const [category, setCategory] = useState<ReportCategory>();
-  const reading = usePages('GET /villages/:slug/lostfound', {query: {scope: isNearby ? 'nearby' : undefined}});
+  const reading = usePages('GET /villages/:slug/lostfound', {
+    query: {scope: isNearby ? 'nearby' : undefined},
+  });
 
-  const fits = (report: LostFound) => (!kind || report.kind === kind) && (!category || report.category === category);
+  const fits = (report: LostFound) =>
+    (!kind || report.kind === kind) &&
+    (!category || report.category === category);
   const chipsFor = <Value extends ReportKind | ReportCategory>(
     values: readonly Value[],
     chosen: Value | undefined,
     choose: (value?: Value) => void,
   ) =>
     values.map(value => (
-      <Chip key={value} label={t(value)} selected={value === chosen} onPress={() => choose(value === chosen ? undefined : value)} />
+      <Chip
+        key={value}
+        label={t(value)}
+        selected={value === chosen}
+        onPress={() => choose(value === chosen ? undefined : value)}
+      />
     ));
 
   return (

@@ -10,7 +10,13 @@ export function ReportRail({reports}: {reports: readonly LostFound[]}) {
   return (
     <Rail>
       {reports.map(report => (
-        <PhotoTile key={report.id} title={report.title} icon={iconOf(report)} url={report.photos[0]} onPress={() => open(report)} />
+        <PhotoTile
+          key={report.id}
+          title={report.title}
+          icon={iconOf(report)}
+          url={report.photos[0]}
+          onPress={() => open(report)}
+        />
       ))}
     </Rail>
   );

@@ -10,15 +10,22 @@ declare module '../../navigation/feature' {
 
 export const lostFound: Feature = {
   screens: {
-    Report: {path: 'lostfound/:id', load: () => import('./Detail/ReportScreen').then(m => m.ReportScreen)},
+    Report: {
+      path: 'lostfound/:id',
+      load: () => import('./Detail/ReportScreen').then(m => m.ReportScreen),
+    },
     ReportForm: {
       path: 'report-form',
       guard: 'user',
-      load: () => import('./Form/ReportFormScreen').then(m => m.ReportFormScreen),
+      load: () =>
+        import('./Form/ReportFormScreen').then(m => m.ReportFormScreen),
     },
     SightingForm: {
       path: 'lostfound/:id/sighting',
-      load: () => import('./Sightings/SightingFormScreen').then(m => m.SightingFormScreen),
+      load: () =>
+        import('./Sightings/SightingFormScreen').then(
+          m => m.SightingFormScreen,
+        ),
     },
   },
 };

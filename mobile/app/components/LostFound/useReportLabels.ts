@@ -11,7 +11,10 @@ export function useReportLabels({kind, occurredOn, place, village}: LostFound) {
   const neighbour = useVillage().neighbours.find(({slug}) => slug === village);
   return {
     when: t(`${kind}On`, {day: formatDay(occurredOn, 'short', language)}),
-    where: joinParts(neighbour?.name, neighbour ? formatDistance(neighbour.distanceKm, language) : place),
+    where: joinParts(
+      neighbour?.name,
+      neighbour ? formatDistance(neighbour.distanceKm, language) : place,
+    ),
     tone: kind === 'lost' ? 'danger' : 'success',
   } as const;
 }

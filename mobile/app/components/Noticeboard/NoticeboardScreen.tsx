@@ -32,11 +32,27 @@ export function NoticeboardScreen(params: TabProps<'Noticeboard'>) {
   return (
     <Screen
       title={t('title')}
-      actions={user && <TextLink label={posts('myPosts')} onPress={() => go.push('MyPosts')} />}
+      actions={
+        user && (
+          <TextLink
+            label={posts('myPosts')}
+            onPress={() => go.push('MyPosts')}
+          />
+        )
+      }
       header={
         <>
-          <SegmentTabs options={TYPES.map(value => ({value, label: t(value)}))} value={type} onChange={show} />
-          <SearchField label={ui('search')} placeholder={t(`${type}Search`)} value={query} onChangeText={search} />
+          <SegmentTabs
+            options={TYPES.map(value => ({value, label: t(value)}))}
+            value={type}
+            onChange={show}
+          />
+          <SearchField
+            label={ui('search')}
+            placeholder={t(`${type}Search`)}
+            value={query}
+            onChangeText={search}
+          />
         </>
       }
       fab={<WriteFab label={t(`${type}Add`)} onPress={startPost} />}>

@@ -20,5 +20,9 @@ export function useSection(params: Params) {
       show(askedBy(params));
     }
   }
-  return {...shown, show, search: (query: string) => setShown({...shown, query})};
+  return {
+    ...shown,
+    show,
+    search: (query: string) => setShown({...shown, query}),
+  };
 }

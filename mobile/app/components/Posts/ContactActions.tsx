@@ -17,7 +17,11 @@ export function ContactActions({post}: {post: Post}) {
   return (
     <>
       {phone && (
-        <Button icon="phone-outline" label={t('call', {phone: formatPhone(phone)})} onPress={() => callNumber(phone)} />
+        <Button
+          icon="phone-outline"
+          label={t('call', {phone: formatPhone(phone)})}
+          onPress={() => callNumber(phone)}
+        />
       )}
     </>
   );

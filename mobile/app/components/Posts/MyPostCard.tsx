@@ -6,7 +6,12 @@ import {PostCard} from './PostCard';
 import {RenewButton} from './RenewButton';
 import {usePostStatus} from './usePostStatus';
 
-const TONES = {current: 'accent', resolved: 'success', expired: 'muted', hidden: 'danger'} as const;
+const TONES = {
+  current: 'accent',
+  resolved: 'success',
+  expired: 'muted',
+  hidden: 'danger',
+} as const;
 
 export function MyPostCard({post}: {post: OwnPost}) {
   const t = useNoticeboardTexts();

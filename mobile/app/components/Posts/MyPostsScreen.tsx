@@ -21,7 +21,10 @@ export function MyPostsScreen() {
             icon="clipboard-text-outline"
             title={t('noneOfMine')}
             message={t('mineHint')}
-            action={{label: t('openNoticeboard'), onPress: () => go.tab('Noticeboard')}}
+            action={{
+              label: t('openNoticeboard'),
+              onPress: () => go.tab('Noticeboard'),
+            }}
           />
         }
       />

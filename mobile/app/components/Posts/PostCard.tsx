@@ -6,7 +6,10 @@ import {ThumbCard} from '../../ui/ThumbCard';
 import {iconOf} from './postTypes';
 import {useOpenPost} from './useOpenPost';
 
-type Props = {post: Post} & Omit<ComponentProps<typeof ThumbCard>, 'title' | 'thumb' | 'onPress'>;
+type Props = {post: Post} & Omit<
+  ComponentProps<typeof ThumbCard>,
+  'title' | 'thumb' | 'onPress'
+>;
 
 export function PostCard({post, ...card}: Props) {
   const open = useOpenPost();

@@ -22,7 +22,14 @@ interface Props<Item extends Post> {
   renderCard(post: Item): ReactElement;
 }
 
-export function PostList<Item extends Post>({reading, query, filter, chips, renderCard, ...props}: Props<Item>) {
+export function PostList<Item extends Post>({
+  reading,
+  query,
+  filter,
+  chips,
+  renderCard,
+  ...props
+}: Props<Item>) {
   const t = useNoticeboardTexts();
   const ui = useUiTexts();
   const type: Post['type'] = props.type;
@@ -39,13 +46,21 @@ export function PostList<Item extends Post>({reading, query, filter, chips, rend
       header={<ChipRow label={t('filters')}>{chips}</ChipRow>}
       empty={
         hasPosts ? (
-          <EmptyState icon="magnify" title={ui('noMatch')} message={t('noMatchHint')} />
+          <EmptyState
+            icon="magnify"
+            title={ui('noMatch')}
+            message={t('noMatchHint')}
+          />
         ) : (
           <EmptyState
             icon={type === 'lostfound' ? 'paw' : 'tag-outline'}
             title={t(`${type}Empty`)}
             message={t(`${type}Invite`)}
-            action={{label: t(`${type}First`), onPress: startPost, disabled: isOffline}}
+            action={{
+              label: t(`${type}First`),
+              onPress: startPost,
+              disabled: isOffline,
+            }}
           />
         )
       }

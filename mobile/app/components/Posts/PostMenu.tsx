@@ -16,14 +16,27 @@ export function PostMenu({post}: {post: Post}) {
   const target: Target = `${post.type}:${post.id}`;
   const url = webUrl(pathOf(post.village, target));
   const items: MenuItem[] = [
-    {label: ui('share'), icon: 'share-variant-outline', onPress: () => shareLink({title, url})},
+    {
+      label: ui('share'),
+      icon: 'share-variant-outline',
+      onPress: () => shareLink({title, url}),
+    },
     ...useOwnerItems(post),
   ];
 
   return (
     <>
-      <IconButton icon="dots-vertical" label={ui('moreActions')} onPress={() => setIsOpen(true)} />
-      <MenuSheet visible={isOpen} onClose={() => setIsOpen(false)} title={title} items={items} />
+      <IconButton
+        icon="dots-vertical"
+        label={ui('moreActions')}
+        onPress={() => setIsOpen(true)}
+      />
+      <MenuSheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        items={items}
+      />
     </>
   );
 }

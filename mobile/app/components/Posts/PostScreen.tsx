@@ -13,7 +13,11 @@ interface Props<Type extends PostType> {
   children(post: PostOf<Type>): ReactNode;
 }
 
-export function PostScreen<Type extends PostType>({type, id, children}: Props<Type>) {
+export function PostScreen<Type extends PostType>({
+  type,
+  id,
+  children,
+}: Props<Type>) {
   const t = usePostTexts();
   const reading = usePost(type, id);
   const post = reading.data;

@@ -1,4 +1,8 @@
-import {POST_RULES, collectionOf, type Post} from '@village/contract/posts/post';
+import {
+  POST_RULES,
+  collectionOf,
+  type Post,
+} from '@village/contract/posts/post';
 
 import {WriteButton} from '../../common/WriteButton';
 import {usePostTexts} from '../../locales/posts';

@@ -1,4 +1,7 @@
-import {AD_CATEGORIES, adCategoryOf} from '@village/contract/classifieds/categories';
+import {
+  AD_CATEGORIES,
+  adCategoryOf,
+} from '@village/contract/classifieds/categories';
 import {SUBJECTS} from '@village/contract/lostfound/details';
 import type {Post, PostType} from '@village/contract/posts/post';
 

@@ -5,7 +5,12 @@ import {useMemo} from 'react';
 import {useNow} from '../../common/useNow';
 
 /** What a public list shows of saved posts: those that have not expired since. */
-export function useCurrentPosts<Item extends Post>(posts: readonly Item[] | undefined): Item[] {
+export function useCurrentPosts<Item extends Post>(
+  posts: readonly Item[] | undefined,
+): Item[] {
   const now = useNow();
-  return useMemo(() => (posts ?? []).filter(post => stateOf(post, now) === 'current'), [posts, now]);
+  return useMemo(
+    () => (posts ?? []).filter(post => stateOf(post, now) === 'current'),
+    [posts, now],
+  );
 }

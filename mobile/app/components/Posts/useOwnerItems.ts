@@ -41,7 +41,18 @@ export function useOwnerItems(post: Post): MenuItem[] {
     return [];
   }
   return [
-    {label: ui('edit'), icon: 'pencil-outline', disabled, onPress: () => go.push(POST_SCREENS[type].form, {id})},
-    {label: ui('delete'), icon: 'delete-outline', tone: 'danger', disabled, onPress: remove},
+    {
+      label: ui('edit'),
+      icon: 'pencil-outline',
+      disabled,
+      onPress: () => go.push(POST_SCREENS[type].form, {id}),
+    },
+    {
+      label: ui('delete'),
+      icon: 'delete-outline',
+      tone: 'danger',
+      disabled,
+      onPress: remove,
+    },
   ];
 }

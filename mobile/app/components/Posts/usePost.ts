@@ -1,4 +1,8 @@
-import {collectionOf, type Post, type PostType} from '@village/contract/posts/post';
+import {
+  collectionOf,
+  type Post,
+  type PostType,
+} from '@village/contract/posts/post';
 
 import {useUser} from '../../auth/useUser';
 import type {Reading} from '../../services/api/reading';
@@ -7,7 +11,10 @@ import {useRead} from '../../services/api/useRead';
 import type {PostOf} from './postTypes';
 
 /** One post, from the saved lists until the server answers. */
-export function usePost<Type extends PostType>(type: Type, id: string): Reading<PostOf<Type>> {
+export function usePost<Type extends PostType>(
+  type: Type,
+  id: string,
+): Reading<PostOf<Type>> {
   const path = collectionOf<PostType>(type);
   const own = useRead(`GET ${path}/:id`, {params: {id}});
   const skip = own.data !== undefined || own.error?.isGone;
@@ -15,7 +22,11 @@ export function usePost<Type extends PostType>(type: Type, id: string): Reading<
   const listed = usePages(`GET ${path}`, {skip});
   const mine = usePages('GET /me/posts', {skip: skip || !user});
 
-  const saved: Post[] = [...(mine.data?.items ?? []), ...(listed.data?.items ?? [])];
-  const data = own.data ?? saved.find(post => post.id === id && post.type === type);
+  const saved: Post[] = [
+    ...(mine.data?.items ?? []),
+    ...(listed.data?.items ?? []),
+  ];
+  const data =
+    own.data ?? saved.find(post => post.id === id && post.type === type);
   return {...own, data: data as PostOf<Type> | undefined};
 }

@@ -15,7 +15,10 @@ export function usePostSearch<Item extends Post>(
   const posts = useCurrentPosts(data?.items);
   const isSearching = query.trim() !== '';
   const isNarrowed = isSearching || filter !== undefined;
-  const search = useMemo(() => (isSearching ? indexPosts(posts) : undefined), [isSearching, posts]);
+  const search = useMemo(
+    () => (isSearching ? indexPosts(posts) : undefined),
+    [isSearching, posts],
+  );
 
   // What is looked for may be on a later page.
   useEffect(() => {
@@ -25,5 +28,8 @@ export function usePostSearch<Item extends Post>(
   }, [isNarrowed, loadMore]);
 
   const found = search?.(query) ?? posts;
-  return {results: filter ? found.filter(filter) : found, hasPosts: posts.length > 0};
+  return {
+    results: filter ? found.filter(filter) : found,
+    hasPosts: posts.length > 0,
+  };
 }

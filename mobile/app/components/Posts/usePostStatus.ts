@@ -1,4 +1,8 @@
-import {canRenew, stateOf, type PostState} from '@village/contract/posts/lifecycle';
+import {
+  canRenew,
+  stateOf,
+  type PostState,
+} from '@village/contract/posts/lifecycle';
 import type {Post} from '@village/contract/posts/post';
 
 import {useUser} from '../../auth/useUser';

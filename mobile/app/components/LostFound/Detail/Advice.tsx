@@ -14,7 +14,11 @@ export function Advice({report: {kind, category}}: {report: LostFound}) {
       icon="lightbulb-outline"
       title={t('whatNext')}
       message={t(`${kind}${isAnimal ? 'Animal' : 'Object'}Advice`)}
-      action={isAnimal ? {label: t('openIcad'), onPress: () => openWebPage(ICAD_SITE)} : undefined}
+      action={
+        isAnimal
+          ? {label: t('openIcad'), onPress: () => openWebPage(ICAD_SITE)}
+          : undefined
+      }
     />
   );
 }

@@ -7,5 +7,9 @@ import {DropOffTownHall} from './DropOffTownHall';
 
 export function DropOff({place}: {place: string}) {
   const t = useReportTexts();
-  return <Section title={t('dropOff')}>{place === TOWN_HALL ? <DropOffTownHall /> : <DropOffEntry id={place} />}</Section>;
+  return (
+    <Section title={t('dropOff')}>
+      {place === TOWN_HALL ? <DropOffTownHall /> : <DropOffEntry id={place} />}
+    </Section>
+  );
 }

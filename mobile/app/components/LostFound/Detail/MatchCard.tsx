@@ -19,7 +19,9 @@ export function MatchCard({reportId, match}: Props) {
   const language = useLanguage();
   const confirm = useConfirm();
   const {where} = useReportLabels(match);
-  const {send, isSending} = useWrite('DELETE /villages/:slug/lostfound/:id/matches/:otherId');
+  const {send, isSending} = useWrite(
+    'DELETE /villages/:slug/lostfound/:id/matches/:otherId',
+  );
 
   async function dismiss() {
     const isSure = await confirm({
@@ -38,7 +40,14 @@ export function MatchCard({reportId, match}: Props) {
       subtitle={where}
       status={{text: describeReasons(match.reasons, language), tone: 'success'}}
       trailingIcon="chevron-right"
-      footer={<WriteButton variant="text" label={t('dismiss')} loading={isSending} onPress={dismiss} />}
+      footer={
+        <WriteButton
+          variant="text"
+          label={t('dismiss')}
+          loading={isSending}
+          onPress={dismiss}
+        />
+      }
     />
   );
 }

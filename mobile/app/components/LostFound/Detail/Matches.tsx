@@ -10,11 +10,17 @@ import {MatchCard} from './MatchCard';
 
 export function Matches({report: {id, kind}}: {report: LostFound}) {
   const t = useReportTexts();
-  const reading = useRead('GET /villages/:slug/lostfound/:id/matches', {params: {id}});
+  const reading = useRead('GET /villages/:slug/lostfound/:id/matches', {
+    params: {id},
+  });
   const matches = useCurrentPosts(reading.data?.items);
 
   if (matches.length === 0) {
-    return <ReadingView reading={reading}>{() => <Notice icon="magnify" message={t('noMatches')} />}</ReadingView>;
+    return (
+      <ReadingView reading={reading}>
+        {() => <Notice icon="magnify" message={t('noMatches')} />}
+      </ReadingView>
+    );
   }
   return (
     <Section title={t(`${kind}Matches`)}>

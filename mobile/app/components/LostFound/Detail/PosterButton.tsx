@@ -8,10 +8,17 @@ import {Text} from '../../../ui/Text';
 
 export function PosterButton({report}: {report: LostFound}) {
   const t = useReportTexts();
-  const url = apiUrl('GET /villages/:slug/lostfound/:id/poster', {params: {slug: report.village, id: report.id}});
+  const url = apiUrl('GET /villages/:slug/lostfound/:id/poster', {
+    params: {slug: report.village, id: report.id},
+  });
   return (
     <>
-      <WriteButton variant="outline" icon="printer-outline" label={t('poster')} onPress={() => openDocument(url)} />
+      <WriteButton
+        variant="outline"
+        icon="printer-outline"
+        label={t('poster')}
+        onPress={() => openDocument(url)}
+      />
       {report.contactMode === 'message' && (
         <Text variant="secondary" tone="muted" center>
           {t('posterNeedsAccount')}

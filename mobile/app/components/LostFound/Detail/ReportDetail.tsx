@@ -43,7 +43,12 @@ export function ReportDetail({report}: {report: LostFound}) {
       {isCurrent && dropOff && <DropOff place={dropOff} />}
       <ContactActions post={report} />
       {isCurrent && !isOwner && kind === 'lost' && (
-        <WriteButton variant="outline" icon="eye-outline" label={sightings('sawIt')} onPress={() => go.push('SightingForm', {id})} />
+        <WriteButton
+          variant="outline"
+          icon="eye-outline"
+          label={sightings('sawIt')}
+          onPress={() => go.push('SightingForm', {id})}
+        />
       )}
       {isOwner && <OwnerPanel report={report} isCurrent={isCurrent} />}
     </>

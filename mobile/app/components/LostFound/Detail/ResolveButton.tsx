@@ -17,7 +17,9 @@ export function ResolveButton({report}: {report: LostFound}) {
       variant={resolvedAt ? 'text' : 'primary'}
       label={t(resolvedAt ? 'reopen' : `${kind}Resolve`)}
       loading={isSending}
-      onPress={() => send({params: {id}, body: {status: resolvedAt ? 'open' : 'resolved'}})}
+      onPress={() =>
+        send({params: {id}, body: {status: resolvedAt ? 'open' : 'resolved'}})
+      }
     />
   );
 }

@@ -1,4 +1,9 @@
-import {COLOURS, COLOURS_BY_CATEGORY, SUBJECTS, SUBJECTS_BY_CATEGORY} from '@village/contract/lostfound/details';
+import {
+  COLOURS,
+  COLOURS_BY_CATEGORY,
+  SUBJECTS,
+  SUBJECTS_BY_CATEGORY,
+} from '@village/contract/lostfound/details';
 import type {ReportCategory} from '@village/contract/lostfound/report';
 import type {Control} from 'react-hook-form';
 
@@ -32,10 +37,20 @@ export function DetailFields({control, category}: Props) {
         name="colours"
         optional
         label={t('colours')}
-        options={COLOURS_BY_CATEGORY[category].map(value => ({value, label: COLOURS[value].label[language]}))}
+        options={COLOURS_BY_CATEGORY[category].map(value => ({
+          value,
+          label: COLOURS[value].label[language],
+        }))}
       />
       {category === 'animal' && (
-        <TextField control={control} name="chip" kind="code" optional label={t('chip')} hint={t('chipHint')} />
+        <TextField
+          control={control}
+          name="chip"
+          kind="code"
+          optional
+          label={t('chip')}
+          hint={t('chipHint')}
+        />
       )}
     </>
   );

@@ -21,7 +21,11 @@ export function DropOffField({control}: {control: Control<ReportValues>}) {
         {value: TOWN_HALL, label: reports('townHall')},
         ...entries
           .filter(entry => entry.dropOffPoint)
-          .map(({id, name, address}) => ({value: id, label: name, description: address})),
+          .map(({id, name, address}) => ({
+            value: id,
+            label: name,
+            description: address,
+          })),
       ]}
     />
   );

@@ -1,4 +1,7 @@
-import {canBeDroppedOff, type LostFound} from '@village/contract/lostfound/report';
+import {
+  canBeDroppedOff,
+  type LostFound,
+} from '@village/contract/lostfound/report';
 import {lostFoundSchema} from '@village/contract/lostfound/schemas';
 import {today} from '@village/contract/time/clock';
 import {useWatch} from 'react-hook-form';
@@ -21,7 +24,13 @@ export function ReportForm({report}: {report?: LostFound}) {
   const t = useReportFormTexts();
   const day = today(useVillage().clock, useNow());
   const screen = usePostForm(
-    {type: 'lostfound', post: report, schema: lostFoundSchema, values: reportValuesOf(report, day), toInput: toReportInput},
+    {
+      type: 'lostfound',
+      post: report,
+      schema: lostFoundSchema,
+      values: reportValuesOf(report, day),
+      toInput: toReportInput,
+    },
     t('newTitle'),
   );
   const {control} = screen.form;
@@ -51,14 +60,28 @@ export function ReportForm({report}: {report?: LostFound}) {
       <ContentFields
         type="lostfound"
         control={control}
-        examples={{title: t(`${category}Title`), description: t(`${category}Description`)}}
+        examples={{
+          title: t(`${category}Title`),
+          description: t(`${category}Description`),
+        }}
         hints={{
           description: kind === 'found' ? t('keepOneDetail') : undefined,
           photos: category === 'object' ? t('noPapers') : undefined,
         }}
       />
-      <TextField control={control} name="place" optional label={t('place')} placeholder={t('placeExample')} />
-      <DayField control={control} name="occurredOn" label={t('day')} max={day} />
+      <TextField
+        control={control}
+        name="place"
+        optional
+        label={t('place')}
+        placeholder={t('placeExample')}
+      />
+      <DayField
+        control={control}
+        name="occurredOn"
+        label={t('day')}
+        max={day}
+      />
       {isFoundObject && <DropOffField control={control} />}
       <DetailFields control={control} category={category} />
       <ContactFields control={control} />

@@ -1,12 +1,18 @@
 import type {Day} from '@village/contract/api';
-import {COLOURS_BY_CATEGORY, SUBJECTS_BY_CATEGORY} from '@village/contract/lostfound/details';
+import {
+  COLOURS_BY_CATEGORY,
+  SUBJECTS_BY_CATEGORY,
+} from '@village/contract/lostfound/details';
 import type {LostFound, ReportFields} from '@village/contract/lostfound/report';
 
 import {postValuesOf, type PostValues} from '../../Posts/Form/postValues';
 
 export type ReportValues = PostValues & ReportFields;
 
-export function reportValuesOf(report: LostFound | undefined, today: Day): ReportValues {
+export function reportValuesOf(
+  report: LostFound | undefined,
+  today: Day,
+): ReportValues {
   return {
     ...postValuesOf(report),
     kind: report?.kind ?? 'lost',
@@ -25,7 +31,8 @@ export function toReportInput(values: ReportValues): ReportValues {
   const {category, subject, colours, chip} = values;
   return {
     ...values,
-    subject: SUBJECTS_BY_CATEGORY[category].find(one => one === subject) ?? null,
+    subject:
+      SUBJECTS_BY_CATEGORY[category].find(one => one === subject) ?? null,
     colours: colours.filter(one => COLOURS_BY_CATEGORY[category].includes(one)),
     chip: category === 'animal' ? chip : undefined,
   };

@@ -21,10 +21,16 @@ export function SightingCard({sighting}: {sighting: Sighting}) {
   const confirm = useConfirm();
   const [isViewing, setIsViewing] = useState(false);
   const {id, reportId, place, note, photoUrl} = sighting;
-  const {send, disabled} = useWrite('DELETE /villages/:slug/lostfound/:id/sightings/:sightingId');
+  const {send, disabled} = useWrite(
+    'DELETE /villages/:slug/lostfound/:id/sightings/:sightingId',
+  );
 
   async function remove() {
-    const isSure = await confirm({title: t('removeTitle'), confirmLabel: ui('delete'), destructive: true});
+    const isSure = await confirm({
+      title: t('removeTitle'),
+      confirmLabel: ui('delete'),
+      destructive: true,
+    });
     if (isSure) {
       await send({params: {id: reportId, sightingId: id}});
     }
@@ -34,13 +40,30 @@ export function SightingCard({sighting}: {sighting: Sighting}) {
     <>
       <ThumbCard
         title={place}
-        subtitle={joinParts(format.dateTime(sighting.seenAt), sighting.authorName)}
+        subtitle={joinParts(
+          format.dateTime(sighting.seenAt),
+          sighting.authorName,
+        )}
         thumb={<Thumb icon="map-marker-outline" url={photoUrl} />}
         onPress={photoUrl ? () => setIsViewing(true) : undefined}
-        action={<IconButton icon="close" tone="muted" label={t('remove', {place})} disabled={disabled} onPress={remove} />}>
+        action={
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t('remove', {place})}
+            disabled={disabled}
+            onPress={remove}
+          />
+        }>
         {note ? <Text tone="title">{note}</Text> : null}
       </ThumbCard>
-      {photoUrl && <PhotoViewer urls={[photoUrl]} index={isViewing ? 0 : null} onClose={() => setIsViewing(false)} />}
+      {photoUrl && (
+        <PhotoViewer
+          urls={[photoUrl]}
+          index={isViewing ? 0 : null}
+          onClose={() => setIsViewing(false)}
+        />
+      )}
     </>
   );
 }

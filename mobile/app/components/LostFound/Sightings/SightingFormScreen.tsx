@@ -31,7 +31,10 @@ export function SightingFormScreen({id}: ScreenProps<'SightingForm'>) {
     defaultValues: {place: '', seenAt, note: '', photoUrl: null},
     draft: `sighting/${id}`,
     submit: (body, requestId) =>
-      callApi('POST /villages/:slug/lostfound/:id/sightings', {params: {slug, id}, body: {...body, requestId}}),
+      callApi('POST /villages/:slug/lostfound/:id/sightings', {
+        params: {slug, id},
+        body: {...body, requestId},
+      }),
     onDone() {
       showToast(t('sent'), {tone: 'success'});
       go.back();
@@ -41,15 +44,46 @@ export function SightingFormScreen({id}: ScreenProps<'SightingForm'>) {
   const send = async () => requireUser(form.send);
 
   return (
-    <FormScreen form={{...form, send}} title={t('sawIt')} submitLabel={t('send')}>
+    <FormScreen
+      form={{...form, send}}
+      title={t('sawIt')}
+      submitLabel={t('send')}>
       <Text>{t('onlyOwner')}</Text>
-      <TextField control={control} name="place" label={t('place')} placeholder={t('placeExample')} />
-      <InstantField control={control} name="seenAt" label={t('when')} clock={clock} />
-      <TextField control={control} name="note" optional multiline label={t('note')} placeholder={t('noteExample')} />
+      <TextField
+        control={control}
+        name="place"
+        label={t('place')}
+        placeholder={t('placeExample')}
+      />
+      <InstantField
+        control={control}
+        name="seenAt"
+        label={t('when')}
+        clock={clock}
+      />
+      <TextField
+        control={control}
+        name="note"
+        optional
+        multiline
+        label={t('note')}
+        placeholder={t('noteExample')}
+      />
       {user ? (
-        <PictureField control={control} name="photoUrl" optional label={t('photo')} />
+        <PictureField
+          control={control}
+          name="photoUrl"
+          optional
+          label={t('photo')}
+        />
       ) : (
-        <WriteButton compact variant="outline" icon="camera-outline" label={t('addPhoto')} onPress={() => requireUser(() => {})} />
+        <WriteButton
+          compact
+          variant="outline"
+          icon="camera-outline"
+          label={t('addPhoto')}
+          onPress={() => requireUser(() => {})}
+        />
       )}
     </FormScreen>
   );

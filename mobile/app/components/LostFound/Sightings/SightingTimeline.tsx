@@ -7,13 +7,25 @@ import {SightingCard} from './SightingCard';
 
 export function SightingTimeline({reportId}: {reportId: string}) {
   const t = useSightingTexts();
-  const reading = usePages('GET /villages/:slug/lostfound/:id/sightings', {params: {id: reportId}});
+  const reading = usePages('GET /villages/:slug/lostfound/:id/sightings', {
+    params: {id: reportId},
+  });
   return (
     <Section title={t('timeline')}>
       <ReadingView reading={reading}>
-        {({items}) => items.map(sighting => <SightingCard key={sighting.id} sighting={sighting} />)}
+        {({items}) =>
+          items.map(sighting => (
+            <SightingCard key={sighting.id} sighting={sighting} />
+          ))
+        }
       </ReadingView>
-      {reading.loadMore && <Button variant="text" label={t('earlier')} onPress={reading.loadMore} />}
+      {reading.loadMore && (
+        <Button
+          variant="text"
+          label={t('earlier')}
+          onPress={reading.loadMore}
+        />
+      )}
     </Section>
   );
 }

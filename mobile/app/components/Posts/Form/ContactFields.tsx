@@ -7,7 +7,11 @@ import type {PostValues} from './postValues';
 
 const MODES = ['message', 'phone'] as const;
 
-export function ContactFields<Values extends PostValues>({control}: {control: Control<Values>}) {
+export function ContactFields<Values extends PostValues>({
+  control,
+}: {
+  control: Control<Values>;
+}) {
   const t = usePostTexts();
   const mode = {control, name: 'contactMode' as Path<Values>};
   const isByPhone = useWatch(mode) === 'phone';
@@ -16,9 +20,20 @@ export function ContactFields<Values extends PostValues>({control}: {control: Co
       <ChoiceField
         {...mode}
         label={t('contact')}
-        options={MODES.map(value => ({value, label: t(value), description: t(`${value}Hint`)}))}
+        options={MODES.map(value => ({
+          value,
+          label: t(value),
+          description: t(`${value}Hint`),
+        }))}
       />
-      {isByPhone && <TextField control={control} name={'phone' as Path<Values>} kind="phone" label={t('phoneNumber')} />}
+      {isByPhone && (
+        <TextField
+          control={control}
+          name={'phone' as Path<Values>}
+          kind="phone"
+          label={t('phoneNumber')}
+        />
+      )}
     </>
   );
 }

@@ -14,13 +14,26 @@ interface Props<Values extends PostValues> {
   hints?: {description?: string; photos?: string};
 }
 
-export function ContentFields<Values extends PostValues>({type, control, examples, hints}: Props<Values>) {
+export function ContentFields<Values extends PostValues>({
+  type,
+  control,
+  examples,
+  hints,
+}: Props<Values>) {
   const t = usePostTexts();
   const ui = useUiTexts();
-  const bind = (name: keyof PostValues) => ({control, name: name as Path<Values>});
+  const bind = (name: keyof PostValues) => ({
+    control,
+    name: name as Path<Values>,
+  });
   return (
     <>
-      <TextField {...bind('title')} label={t('title')} placeholder={examples.title} maxLength={80} />
+      <TextField
+        {...bind('title')}
+        label={t('title')}
+        placeholder={examples.title}
+        maxLength={80}
+      />
       <TextField
         {...bind('description')}
         multiline

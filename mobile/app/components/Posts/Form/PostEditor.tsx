@@ -16,16 +16,26 @@ interface Props<Type extends PostType> {
 }
 
 /** Shows a form at once for a new post, and once it is loaded for one's own. */
-export function PostEditor<Type extends PostType>({type, id = '', children}: Props<Type>) {
+export function PostEditor<Type extends PostType>({
+  type,
+  id = '',
+  children,
+}: Props<Type>) {
   const t = usePostTexts();
   const user = useUser();
-  const reading = useRead(`GET ${collectionOf<PostType>(type)}/:id`, {params: {id}, skip: !id});
+  const reading = useRead(`GET ${collectionOf<PostType>(type)}/:id`, {
+    params: {id},
+    skip: !id,
+  });
   const post = reading.data as PostOf<Type> | undefined;
 
   return !id || (post && post.ownerId === user?.id) ? (
     children(post)
   ) : (
-    <ReadingScreen reading={reading} title={t('editTitle')} missing={t('missing')}>
+    <ReadingScreen
+      reading={reading}
+      title={t('editTitle')}
+      missing={t('missing')}>
       {() => <EmptyState icon="lock-outline" title={t('notYours')} />}
     </ReadingScreen>
   );

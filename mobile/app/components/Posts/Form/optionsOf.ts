@@ -9,5 +9,9 @@ export function optionsOf<Key extends string>(
   keys: readonly Key[],
   language: Language,
 ): Option<Key>[] {
-  return keys.map(value => ({value, label: table[value].label[language], icon: table[value].icon}));
+  return keys.map(value => ({
+    value,
+    label: table[value].label[language],
+    icon: table[value].icon,
+  }));
 }

@@ -1,6 +1,10 @@
 import type {ClassifiedInput} from '@village/contract/classifieds/classified';
 import type {LostFoundInput} from '@village/contract/lostfound/report';
-import {collectionOf, type Post, type PostType} from '@village/contract/posts/post';
+import {
+  collectionOf,
+  type Post,
+  type PostType,
+} from '@village/contract/posts/post';
 import type {Schema} from 'joi';
 
 import {useApiForm} from '../../../common/forms/useApiForm';
@@ -46,5 +50,7 @@ export function usePostForm<Values extends PostValues>(
       go.replace(POST_SCREENS[type].detail, {id});
     },
   });
-  return post ? {form, title: t('editTitle')} : {form, title: newTitle, submitLabel: t('publish')};
+  return post
+    ? {form, title: t('editTitle')}
+    : {form, title: newTitle, submitLabel: t('publish')};
 }
