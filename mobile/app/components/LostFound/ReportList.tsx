@@ -8,6 +8,7 @@ import {useState} from 'react';
 import {useReportTexts} from '../../locales/lostFound';
 import {usePages} from '../../services/api/usePages';
 import {Chip} from '../../ui/Chip';
+import {NearbyChip} from '../Network/NearbyChip';
 import {PostList} from '../Posts/PostList';
 import {ReportCard} from './ReportCard';
 
@@ -16,7 +17,7 @@ const CATEGORIES = ['animal', 'object'] as const;
 
 export function ReportList({query}: {query: string}) {
   const t = useReportTexts();
-  const [isNearby] = useState(false);
+  const [isNearby, setIsNearby] = useState(false);
   const [kind, setKind] = useState<ReportKind>();
   const [category, setCategory] = useState<ReportCategory>();
   const reading = usePages('GET /villages/:slug/lostfound', {
@@ -49,6 +50,10 @@ export function ReportList({query}: {query: string}) {
       renderCard={report => <ReportCard report={report} />}
       chips={
         <>
+          <NearbyChip
+            selected={isNearby}
+            onPress={() => setIsNearby(!isNearby)}
+          />
           {chipsFor(KINDS, kind, setKind)}
           {chipsFor(CATEGORIES, category, setCategory)}
         </>

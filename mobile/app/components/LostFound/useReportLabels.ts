@@ -1,20 +1,17 @@
 import type {LostFound} from '@village/contract/lostfound/report';
 
-import {formatDay, formatDistance, joinParts} from '../../common/format';
-import {useVillage} from '../../common/useVillage';
+import {formatDay} from '../../common/format';
 import {useReportTexts} from '../../locales/lostFound';
 import {useLanguage} from '../../locales/useLanguage';
+import {useVillageLabel} from '../Network/useVillageLabel';
 
 export function useReportLabels({kind, occurredOn, place, village}: LostFound) {
   const t = useReportTexts();
   const language = useLanguage();
-  const neighbour = useVillage().neighbours.find(({slug}) => slug === village);
+  const labelOf = useVillageLabel();
   return {
     when: t(`${kind}On`, {day: formatDay(occurredOn, 'short', language)}),
-    where: joinParts(
-      neighbour?.name,
-      neighbour ? formatDistance(neighbour.distanceKm, language) : place,
-    ),
+    where: labelOf(village) ?? place,
     tone: kind === 'lost' ? 'danger' : 'success',
   } as const;
 }

@@ -7,6 +7,7 @@ import {webUrl} from '../../services/api/urls';
 import {shareLink} from '../../services/device/share';
 import {IconButton} from '../../ui/IconButton';
 import {MenuSheet, type MenuItem} from '../../ui/MenuSheet';
+import {useExclusionItems} from '../Network/useExclusionItems';
 import {useOwnerItems} from './useOwnerItems';
 
 export function PostMenu({post}: {post: Post}) {
@@ -15,6 +16,7 @@ export function PostMenu({post}: {post: Post}) {
   const {title} = post;
   const target: Target = `${post.type}:${post.id}`;
   const url = webUrl(pathOf(post.village, target));
+  const exclusions = useExclusionItems(target);
   const items: MenuItem[] = [
     {
       label: ui('share'),
@@ -22,6 +24,8 @@ export function PostMenu({post}: {post: Post}) {
       onPress: () => shareLink({title, url}),
     },
     ...useOwnerItems(post),
+    // Ads never reach a neighbour's lists.
+    ...(post.type === 'lostfound' ? exclusions : []),
   ];
 
   return (

@@ -19,8 +19,32 @@ test('a written price reads back to the cent', () => {
   );
 });
 
+test('a price reads the same however the French space and sign it', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({min: 0, max: 10_000_000}),
+      fc.constantFrom('', ' ', '\u00a0', '\u202f'),
+      fc.constantFrom(
+        [',', ''],
+        [',', ' €'],
+        ['.', '€'],
+        ['€', ''],
+        [' € ', ''],
+        [',', ' euros'],
+      ),
+      (cents, gap, [comma, ending]) => {
+        const [euros, rest] = (cents / 100).toFixed(2).split('.');
+        const typed =
+          euros.replace(/\B(?=\d{3}$)/, gap) + comma + rest + ending;
+        expect(readNumber(typed, EUROS)).toBe(cents);
+      },
+    ),
+  );
+});
+
 test.each([
   ['', null],
+  ['1 200 €', 120_000],
   ['12,', 1200],
   [',5', 50],
   ['1 250,50 €', 125_050],

@@ -10,7 +10,11 @@ const NUMBER = /^[-+]?(?:\d+|(?=\.\d))(?:\.(\d*))?$/;
 
 /** Null when nothing is typed; NaN, which every schema refuses, when unreadable. */
 export function readNumber(text: string, {decimals, scale}: NumberShape) {
-  const plain = text.replace(/[\s€]/g, '').replace(',', '.');
+  // In "12€50" the sign stands for the comma.
+  const plain = text
+    .replace(/\s/g, '')
+    .replace(/^€|€$|euros?$/i, '')
+    .replace(/[,€]/, '.');
   if (plain === '') {
     return null;
   }

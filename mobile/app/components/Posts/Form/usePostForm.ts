@@ -11,6 +11,7 @@ import {useApiForm} from '../../../common/forms/useApiForm';
 import {useSlug} from '../../../common/useSlug';
 import {usePostTexts} from '../../../locales/posts';
 import {useGo} from '../../../navigation/useGo';
+import {askPermissionOnce} from '../../../notifications/permission';
 import {callApi} from '../../../services/api/callApi';
 import {showToast} from '../../../ui/showToast';
 import {POST_SCREENS} from '../postTypes';
@@ -48,6 +49,7 @@ export function usePostForm<Values extends PostValues>(
       }
       showToast(t('published'), {tone: 'success'});
       go.replace(POST_SCREENS[type].detail, {id});
+      askPermissionOnce();
     },
   });
   return post
