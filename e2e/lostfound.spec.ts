@@ -24,7 +24,10 @@ test('a lost cat is found, matched and resolved', async ({
   await choose(finders, 'I found');
   await expect(shown(finders, /Keep one detail back/)).toBeVisible();
   await describePost(finders, found);
+  await press(finders, 'Add species, colours or chip');
+  await field(finders, 'Chip').fill('2abc 123');
   await press(finders, 'Publish');
+  await expect(shown(finders, /only you can see: 2ABC123/)).toBeVisible();
   await expect(card(finders, lost.title)).toContainText(/same coat/i);
   await card(finders, lost.title).click();
   await expect(shown(finders, 'Call 06 39 98 00 01')).toBeVisible();

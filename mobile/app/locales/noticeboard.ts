@@ -12,7 +12,7 @@ export const useNoticeboardTexts = defineTexts('noticeboard', {
     fr: 'Vélo, bois, garde d’enfants…',
     en: 'Bike, firewood, babysitting…',
   },
-  lostfoundAdd: {fr: 'Signaler', en: 'New report'},
+  lostfoundAdd: {fr: 'Déclarer', en: 'New report'},
   classifiedAdd: {fr: 'Déposer', en: 'New ad'},
   lostfoundEmpty: {fr: 'Rien de perdu, rien de trouvé', en: 'No reports yet'},
   lostfoundInvite: {
@@ -20,7 +20,7 @@ export const useNoticeboardTexts = defineTexts('noticeboard', {
     en: 'Lost or found an animal or an object? Tell the village in a minute.',
   },
   lostfoundFirst: {
-    fr: 'Signaler une perte ou une trouvaille',
+    fr: 'Publier une annonce',
     en: 'Report something lost or found',
   },
   classifiedEmpty: {

@@ -34,6 +34,11 @@ export const useReportFormTexts = defineTexts('reportForm', {
   placeExample: {fr: 'Près du lavoir', en: 'Near the wash house'},
   dropOff: {fr: 'Où est l’objet ?', en: 'Where is the object?'},
   withMe: {fr: 'Je le garde', en: 'I am keeping it'},
+  animalDetails: {
+    fr: 'Préciser : espèce, couleurs, puce',
+    en: 'Add species, colours or chip',
+  },
+  objectDetails: {fr: 'Préciser : type, couleurs', en: 'Add type or colours'},
   animalSubject: {fr: 'Espèce', en: 'Species'},
   objectSubject: {fr: 'Type d’objet', en: 'Type of object'},
   colours: {fr: 'Couleurs', en: 'Colours'},

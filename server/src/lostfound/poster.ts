@@ -21,10 +21,14 @@ export interface Poster {
 }
 
 const BAND_HEIGHT = 104;
-const PHOTO_HEIGHT = 290;
 const FOOT_TOP = 644;
 const QR_SIDE = 146;
 const GAP = 14;
+
+/** A story of few characters leaves room for a taller photo, or else for larger words. */
+const BRIEF_LENGTH = 120;
+const BRIEF = {photoHeight: 350, zoom: 2.2};
+const LONG = {photoHeight: 290, zoom: 1.5};
 
 const DAY = new Intl.DateTimeFormat('fr', {dateStyle: 'long', timeZone: 'UTC'});
 
@@ -53,22 +57,29 @@ function drawStory(sheet: Sheet, {report, villageName, photo}: Poster): void {
   sheet.fillColor(INK.title).font('bold').fontSize(54);
   sheet.text(headline, MARGIN, 22, {width, align: 'center'});
 
+  const {length} = report.title + report.place + report.description;
+  const room = length <= BRIEF_LENGTH ? BRIEF : LONG;
   sheet.y = BAND_HEIGHT + (photo ? GAP : 4 * GAP);
   if (photo) {
     const top = sheet.y;
     sheet.image(photo, MARGIN, top, {
-      fit: [width, PHOTO_HEIGHT],
+      fit: [width, room.photoHeight],
       align: 'center',
       valign: 'center',
     });
-    sheet.y = top + PHOTO_HEIGHT + GAP;
+    sheet.y = top + room.photoHeight + GAP;
   }
 
-  const zoom = photo ? 1 : 1.5;
+  const zoom = photo ? 1 : room.zoom;
   const day = `Le ${DAY.format(dayToMs(report.occurredOn))}`;
   const where = [report.place, villageName].filter(Boolean).join(', ');
   paragraph(sheet, report.title, 28 * zoom, photo ? 2 : 4);
-  paragraph(sheet.fillColor(INK.strong), `${day} – ${where}`, 16 * zoom, 2);
+  paragraph(
+    sheet.fillColor(INK.strong),
+    `${day} – ${where}`,
+    16 * zoom,
+    photo ? 2 : 3,
+  );
   sheet.fillColor(INK.title).font('regular');
   paragraph(sheet, report.description, 16 * zoom, 12);
 }

@@ -7,10 +7,11 @@ import {usePostTexts} from '../../locales/posts';
 import {useUiTexts} from '../../locales/ui';
 import type {TabProps} from '../../navigation/feature';
 import {useGo} from '../../navigation/useGo';
+import {useIsCramped} from '../../styles/useIsCramped';
+import {Button} from '../../ui/Button';
 import {Screen} from '../../ui/Screen';
 import {SearchField} from '../../ui/SearchField';
 import {SegmentTabs} from '../../ui/SegmentTabs';
-import {TextLink} from '../../ui/TextLink';
 import {AdList} from '../Classifieds/AdList';
 import {ReportList} from '../LostFound/ReportList';
 import {useStartPost} from '../Posts/useStartPost';
@@ -24,6 +25,7 @@ export function NoticeboardScreen(params: TabProps<'Noticeboard'>) {
   const ui = useUiTexts();
   const go = useGo();
   const user = useUser();
+  const isCramped = useIsCramped();
   const {type, query, show, search} = useSection(params);
   const settledQuery = useDeferredValue(query);
   const startPost = useStartPost(type);
@@ -33,8 +35,11 @@ export function NoticeboardScreen(params: TabProps<'Noticeboard'>) {
     <Screen
       title={t('title')}
       actions={
-        user && (
-          <TextLink
+        user &&
+        !isCramped && (
+          <Button
+            compact
+            variant="text"
             label={posts('myPosts')}
             onPress={() => go.push('MyPosts')}
           />
