@@ -10,6 +10,10 @@ export const useDeviceTexts = defineTexts('device', {
     en: 'This is not the address of a website.',
   },
   copied: {fr: 'Copié', en: 'Copied'},
+  placeCopied: {
+    fr: 'Adresse copiée : collez-la dans votre carte habituelle.',
+    en: 'Address copied: paste it into your usual map.',
+  },
   linkCopied: {fr: 'Lien copié', en: 'Link copied'},
   copyFailed: {fr: 'La copie a échoué.', en: 'Copying failed.'},
   addedToCalendar: {

@@ -3,7 +3,7 @@ import {writeClipboard} from './writeClipboard';
 
 export async function copyText(
   text: string,
-  confirmation: 'copied' | 'linkCopied' = 'copied',
+  confirmation: 'copied' | 'linkCopied' | 'placeCopied' = 'copied',
 ): Promise<void> {
   try {
     await writeClipboard(text);

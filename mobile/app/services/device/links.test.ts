@@ -5,7 +5,7 @@ import {showToast} from '../../ui/showToast';
 import {callNumber} from './dialer';
 import {writeEmail} from './mail';
 import {openMapApp} from './mapApp';
-import {appleMapsLink, mapPageLink} from './mapLinks';
+import {appleMapsLink, geoLink} from './mapLinks';
 import {openSettings} from './settings';
 
 jest.mock('../../ui/showToast');
@@ -60,7 +60,7 @@ test.each([
 test('any address reaches the map as one search text', () => {
   fc.assert(
     fc.property(fc.string({minLength: 1, unit: 'grapheme'}), address => {
-      for (const link of [appleMapsLink, mapPageLink]) {
+      for (const link of [appleMapsLink, geoLink]) {
         const {searchParams} = new URL(link({label, address}));
         expect([...searchParams.values()]).toEqual([address]);
       }

@@ -1,11 +1,13 @@
+import {copyText} from './clipboard';
 import type * as Phone from './mapApp';
-import {appleMapsLink, geoLink, mapPageLink} from './mapLinks';
+import {appleMapsLink, geoLink, placeText} from './mapLinks';
 import {openLink} from './openLink';
 
-export const openMapApp: typeof Phone.openMapApp = place => {
-  if (/Android/.test(navigator.userAgent)) {
-    return openLink(geoLink(place));
-  }
+export const openMapApp: typeof Phone.openMapApp = async place => {
   const isApple = /iPhone|iPad|Macintosh/.test(navigator.userAgent);
-  return openLink(isApple ? appleMapsLink(place) : mapPageLink(place));
+  if (!isApple && !/Android/.test(navigator.userAgent)) {
+    // Most other computers have no app that answers the link.
+    await copyText(placeText(place), 'placeCopied');
+  }
+  await openLink(isApple ? appleMapsLink(place) : geoLink(place));
 };

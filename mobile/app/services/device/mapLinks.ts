@@ -32,10 +32,7 @@ export function appleMapsLink(place: Place): string {
     : `maps:?q=${searchText(place)}`;
 }
 
-/** For computers that have no map app. */
-export function mapPageLink(place: Place): string {
-  const site = 'https://www.openstreetmap.org';
-  return coordinates(place)
-    ? `${site}/?mlat=${place.lat}&mlon=${place.lng}&zoom=17`
-    : `${site}/search?query=${searchText(place)}`;
+/** What to paste into any map. */
+export function placeText(place: Place): string {
+  return place.address || (coordinates(place) ?? place.label);
 }
