@@ -30,3 +30,12 @@ export function daysBetween(from: Day, to: Day): number {
 export function weekdayOf(day: Day): number {
   return (new Date(dayToMs(day)).getUTCDay() + 6) % 7;
 }
+
+/** `HH:MM` as minutes since midnight. */
+export function timeToMinutes(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+export function minutesToTime(minutes: number): string {
+  return new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
+}
