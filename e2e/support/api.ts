@@ -97,6 +97,24 @@ export class TestApi {
     return {slug, name, operator: {...body, ...session, displayName}};
   }
 
+  async addPublisher(
+    {slug, operator}: TestVillage,
+    entry: {id: string},
+    person: Person,
+  ): Promise<void> {
+    const params = {slug};
+    const {token} = await this.call('POST /villages/:slug/invitations', {
+      as: operator,
+      params,
+      body: {entryId: entry.id},
+    });
+    await this.call('POST /villages/:slug/offer/acceptance', {
+      as: person,
+      params,
+      body: {token},
+    });
+  }
+
   addEntry({slug, operator}: TestVillage, entry: Partial<EntryInput> = {}) {
     return this.call('POST /villages/:slug/entries', {
       as: operator,

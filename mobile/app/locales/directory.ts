@@ -13,7 +13,6 @@ export const useDirectoryTexts = defineTexts('directory', {
   filters: {fr: 'Filtres', en: 'Filters'},
   openNow: {fr: 'Ouvert', en: 'Open now'},
   favourites: {fr: 'Favoris', en: 'Favourites'},
-  nearby: {fr: 'À proximité', en: 'Nearby'},
   results_zero: {fr: 'Aucun résultat', en: '0 results'},
   results_one: {fr: '{{count}} résultat', en: '{{count}} result'},
   results_other: {fr: '{{count}} résultats', en: '{{count}} results'},

@@ -18,6 +18,7 @@ import {notifications} from '../components/Notifications/screens';
 import {numbers} from '../components/Numbers/screens';
 import {polls} from '../components/Polls/screens';
 import {posts} from '../components/Posts/screens';
+import {publishers} from '../components/Publishers/screens';
 import {setup} from '../components/Setup/screens';
 import {upkeep} from '../components/Upkeep/screens';
 import {village} from '../components/Village/screens';
@@ -44,6 +45,7 @@ export const features: Feature[] = [
   numbers,
   polls,
   posts,
+  publishers,
   setup,
   upkeep,
   village,

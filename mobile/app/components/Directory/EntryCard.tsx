@@ -3,7 +3,6 @@ import type {Entry} from '@village/contract/directory/entry';
 import {memo, type ReactNode} from 'react';
 
 import {joinParts} from '../../common/format';
-import {useFormat} from '../../common/useFormat';
 import {useVillage} from '../../common/useVillage';
 import {useDirectoryTexts} from '../../locales/directory';
 import {useLanguage} from '../../locales/useLanguage';
@@ -12,6 +11,7 @@ import {callNumber} from '../../services/device/dialer';
 import {IconButton} from '../../ui/IconButton';
 import {ThumbCard} from '../../ui/ThumbCard';
 import {OpenStatus} from '../Hours/OpenStatus';
+import {useVillageLabel} from '../Network/useVillageLabel';
 import {shortAddress} from './address';
 import {EntryThumb} from './EntryThumb';
 
@@ -27,12 +27,12 @@ export const EntryCard = memo(function Card({entry, children}: Props) {
   const language = useLanguage();
   const go = useGo();
   const village = useVillage();
-  const format = useFormat(village.clock);
+  const labelOf = useVillageLabel();
   const {id, name, phone} = entry;
   const neighbour = village.neighbours.find(({slug}) => slug === entry.village);
   const trade = tradeLabel(entry, language);
   const subtitle = neighbour
-    ? `${trade}\n${joinParts(neighbour.name, format.distance(neighbour.distanceKm))}`
+    ? `${trade}\n${labelOf(neighbour.slug)}`
     : joinParts(trade, shortAddress(entry.address, village));
 
   return (

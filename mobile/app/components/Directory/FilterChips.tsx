@@ -4,11 +4,11 @@ import {
   type GroupId,
 } from '@village/contract/directory/categoryGroups';
 
-import {useVillage} from '../../common/useVillage';
 import {useDirectoryTexts} from '../../locales/directory';
 import {useLanguage} from '../../locales/useLanguage';
 import {Chip} from '../../ui/Chip';
 import {ChipRow} from '../../ui/ChipRow';
+import {NearbyChip} from '../Network/NearbyChip';
 import type {FilterProps} from './filters';
 
 interface Props extends FilterProps {
@@ -18,9 +18,8 @@ interface Props extends FilterProps {
 export function FilterChips({filters, onChange, groups}: Props) {
   const t = useDirectoryTexts();
   const language = useLanguage();
-  const {neighbours} = useVillage();
 
-  const toggle = (name: 'openNow' | 'favourites' | 'nearby') => (
+  const toggle = (name: 'openNow' | 'favourites') => (
     <Chip
       label={t(name)}
       selected={filters[name]}
@@ -32,7 +31,10 @@ export function FilterChips({filters, onChange, groups}: Props) {
     <ChipRow key={filters.kind} label={t('filters')}>
       {filters.kind === 'merchant' && toggle('openNow')}
       {toggle('favourites')}
-      {neighbours.length > 0 && toggle('nearby')}
+      <NearbyChip
+        selected={filters.nearby}
+        onPress={() => onChange({nearby: !filters.nearby})}
+      />
       {GROUP_IDS.filter(id => id === filters.group || groups.includes(id)).map(
         id => (
           <Chip

@@ -1,12 +1,10 @@
 import type {Activity} from '@village/contract/directory/entry';
+import {timeToMinutes} from '@village/contract/time/days';
 
 import {joinParts} from '../../common/format';
 import {useFormat} from '../../common/useFormat';
 import {useVillage} from '../../common/useVillage';
 import {useFinderTexts} from '../../locales/finder';
-
-const minutesOf = (time: string) =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** An activity's day, times and ages in words; empty where it states none. */
 export function useActivityWords() {
@@ -15,7 +13,7 @@ export function useActivityWords() {
 
   function when({weekday, startTime, endTime}: Activity): string {
     const times = [startTime, startTime && endTime].flatMap(time =>
-      time ? format.minutes(minutesOf(time)) : [],
+      time ? format.minutes(timeToMinutes(time)) : [],
     );
     const day = weekday === null ? '' : format.weekday(weekday);
     return `${day} ${times.join(' – ')}`.trim();

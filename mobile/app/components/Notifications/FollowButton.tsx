@@ -2,7 +2,7 @@ import type {Entry} from '@village/contract/directory/entry';
 
 import {useNotificationTexts} from '../../locales/notifications';
 import {useFollow} from '../../notifications/useFollow';
-import {Button} from '../../ui/Button';
+import {RoundAction} from '../../ui/RoundAction';
 import {showToast} from '../../ui/showToast';
 
 interface Props {
@@ -21,9 +21,7 @@ export function FollowButton({entry}: Props) {
   }
 
   return (
-    <Button
-      compact
-      variant={isFollowing ? 'outline' : 'primary'}
+    <RoundAction
       icon={isFollowing ? 'bell-check' : 'bell-plus-outline'}
       label={t(isFollowing ? 'following' : 'follow')}
       onPress={press}

@@ -6,6 +6,7 @@ import {writeEmail} from '../../../services/device/mail';
 import {openMapApp} from '../../../services/device/mapApp';
 import {ActionRow} from '../../../ui/ActionRow';
 import {RoundAction} from '../../../ui/RoundAction';
+import {FollowButton} from '../../Notifications/FollowButton';
 import {fullAddress} from '../address';
 import type {SectionProps} from './sectionProps';
 
@@ -15,9 +16,6 @@ export function EntryActions({entry}: SectionProps) {
   const address = fullAddress(entry.address, useVillage());
   const hasPlace = address !== '' || lat !== null;
 
-  if (!phone && !hasPlace && !website && !email) {
-    return null;
-  }
   return (
     <ActionRow>
       {phone && (
@@ -49,6 +47,7 @@ export function EntryActions({entry}: SectionProps) {
           onPress={() => writeEmail(email)}
         />
       )}
+      <FollowButton entry={entry} />
     </ActionRow>
   );
 }

@@ -1,6 +1,7 @@
 import {ReadingScreen} from '../../../common/ReadingScreen';
 import {useEntryTexts} from '../../../locales/entry';
 import type {ScreenProps} from '../../../navigation/feature';
+import {ManageLink} from '../../Publishers/ManageLink';
 import {UpkeepPanel} from '../../Upkeep/UpkeepPanel';
 import {useEntry} from '../useEntry';
 import {EntryActions} from './EntryActions';
@@ -21,6 +22,7 @@ export function EntryScreen({id}: ScreenProps<'Entry'>) {
         <>
           <EntryHeading entry={entry} />
           <EntryActions entry={entry} />
+          <ManageLink entry={entry} />
           <UpkeepPanel entry={entry} />
           <EntryTabs entry={entry} />
         </>

@@ -2,7 +2,9 @@ import {useEntryTexts} from '../../../locales/entry';
 import {Card} from '../../../ui/Card';
 import {Notice} from '../../../ui/Notice';
 import {Text} from '../../../ui/Text';
+import {ClubSections} from '../../Clubs/ClubSections';
 import {WeekTable} from '../../Hours/WeekTable';
+import {ClaimRow} from '../../Publishers/ClaimRow';
 import {HoursConfirmation} from '../../Upkeep/HoursConfirmation';
 import {ContactRows} from './ContactRows';
 import {DataCredit} from './DataCredit';
@@ -23,10 +25,12 @@ export function InfoTab({entry}: SectionProps) {
         <WeekTable entry={entry} />
         <HoursConfirmation entry={entry} />
       </Card>
+      {entry.kind === 'association' && <ClubSections entry={entry} />}
       {entry.dropOffPoint && (
         <Notice icon="package-variant-closed" message={t('dropOffPoint')} />
       )}
       <StillMap entry={entry} />
+      <ClaimRow entry={entry} />
       <DataCredit entry={entry} />
     </>
   );

@@ -1,17 +1,15 @@
-import {
-  readCoordinates,
-  writeCoordinates,
-} from '@village/contract/directory/coordinates';
+import {writeCoordinates} from '@village/contract/directory/coordinates';
 import type {
   Entry,
   EntryInput,
   EntryKind,
 } from '@village/contract/directory/entry';
 import {entrySchema} from '@village/contract/directory/schemas';
-import {clearable, refuseField} from '@village/contract/validation/fields';
+import {clearable} from '@village/contract/validation/fields';
 import {formatPhone} from '@village/contract/validation/phone';
 import type {Position} from '@village/contract/villages/distance';
-import Joi from 'joi';
+
+import {pastedPosition} from '../../../common/forms/position';
 
 /** An entry as its form holds it: the position and the links are typed text. */
 export function valuesOf(entry: Partial<Entry> & {kind: EntryKind}) {
@@ -39,17 +37,8 @@ export type EntryValues = ReturnType<typeof valuesOf>;
 
 export type CheckedEntry = EntryInput & {position: Position | null};
 
-const position = Joi.string().custom(
-  (text: string, helpers) =>
-    readCoordinates(text) ??
-    refuseField(helpers, {
-      fr: 'Indiquez la latitude puis la longitude, par exemple 47.7283, 0.5726.',
-      en: 'Give the latitude then the longitude, such as 47.7283, 0.5726.',
-    }),
-);
-
 export const entryFormSchema = entrySchema.append<CheckedEntry>({
-  position: clearable(position),
+  position: clearable(pastedPosition),
 });
 
 export function inputOf(values: EntryValues) {

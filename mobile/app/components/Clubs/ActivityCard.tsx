@@ -1,0 +1,39 @@
+import type {Activity} from '@village/contract/directory/entry';
+
+import {joinParts} from '../../common/format';
+import {useClubTexts} from '../../locales/clubs';
+import {Card} from '../../ui/Card';
+import {Text} from '../../ui/Text';
+import {useActivityWords} from '../Directory/useActivityWords';
+
+interface Props {
+  activity: Activity;
+  onPress?(): void;
+}
+
+export function ActivityCard({activity, onPress}: Props) {
+  const t = useClubTexts();
+  const words = useActivityWords();
+  const when = joinParts(
+    words.when(activity).replace(/^./, first => first.toUpperCase()),
+    words.ages(activity),
+  );
+  const details = joinParts(
+    activity.place,
+    activity.price,
+    activity.pausedInSchoolHolidays ? t('paused') : null,
+  );
+
+  return (
+    <Card onPress={onPress}>
+      <Text variant="strong">{activity.name}</Text>
+      {when !== '' && <Text tone="title">{when}</Text>}
+      {details !== '' && <Text variant="secondary">{details}</Text>}
+      {activity.trialOffered && (
+        <Text variant="label" tone="success">
+          {t('trialOffered')}
+        </Text>
+      )}
+    </Card>
+  );
+}
