@@ -2,30 +2,9 @@ import {ensure} from '../scanner';
 import type {Rule, Span} from '../schedule';
 import {joinSpans, withoutSpans} from '../spans';
 import {isWeekly, weeklyDays} from './context';
-import type {DayPart} from './phrases';
+import {spansOfPart} from './parts';
 import {selectorsOf, sameSeason, sharedDays} from './scope';
 import type {Statement} from './statements';
-
-const hours = (from: number, to: number): Span => [from * 60, to * 60];
-
-/** A span is in a part of the day when it starts in `starts` and ends by `ends`. */
-const PARTS: Record<DayPart, {starts: Span; ends: number; core: Span}> = {
-  morning: {starts: hours(0, 11.5), ends: 14 * 60, core: hours(6, 11)},
-  noon: {starts: hours(10, 13), ends: 16 * 60, core: hours(12, 13.5)},
-  afternoon: {starts: hours(12.5, 18), ends: 21 * 60, core: hours(14, 18)},
-  evening: {starts: hours(17, 24), ends: 30 * 60, core: hours(19.5, 24)},
-};
-
-/** The opening spans that "fermé le mercredi après-midi" takes away. */
-function spansOfPart(part: DayPart, open: Span[]): Span[] {
-  const {starts, ends, core} = PARTS[part];
-  return open.filter(([from, to]) => {
-    const inside = starts[0] <= from && from < starts[1] && to <= ends;
-    // With hours of 9h-19h, nothing says when the afternoon starts.
-    ensure(inside || to <= core[0] || from >= core[1]);
-    return inside;
-  });
-}
 
 function closedSpans(closing: Statement, touched: Statement[]): Span[] {
   const open = touched.flatMap(({spans}) => spans ?? []);

@@ -48,20 +48,24 @@ function spreadAppointment(statements: Statement[]): Statement[] {
 
 /** A season written first is a heading for what follows, up to the next one. */
 function spreadSeasons(statements: Statement[]): Statement[] {
-  let heading: Statement | undefined;
+  let heading: Selector | undefined;
   return statements.map(statement => {
     if (statement.season) {
-      if (statement.lead === 'season' && isOpening(statement)) {
-        heading = statement;
+      const {dates, weeks} = statement.season;
+      const season = dates || weeks ? statement.season : undefined;
+      // "Août : fermé" is complete, and heads nothing.
+      const isComplete = !isOpening(statement) && statement.days.length === 0;
+      if (statement.lead === 'season' && !isComplete) {
+        heading = season;
       }
-      return statement;
+      return {...statement, season};
     }
     const holdsAllYear =
       !isOpening(statement) &&
       statement.days.length > 0 &&
       statement.days.every(namesDays);
     return heading && !holdsAllYear
-      ? {...statement, season: heading.season, underHeading: true}
+      ? {...statement, season: heading, underHeading: true}
       : statement;
   });
 }
@@ -73,6 +77,9 @@ function daysLeftUnsaid(statement: Statement, all: Statement[]): Selector[] {
   const isLast = !all.slice(index + 1).some(isOpening);
   if (!previous) {
     ensure(statement.spans || !statement.part);
+    // In "lundi : fermé / 14h-18h" the hours are Monday's, not every day's.
+    ensure(!isOpening(statement) || index === 0 || isLast || statement.season);
+    ensure(statement.link === 'stop' || all[index - 1]?.lead !== 'days');
     return EVERY_DAY;
   }
   if (statement.season && !statement.underHeading) {

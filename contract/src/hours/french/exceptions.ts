@@ -2,7 +2,8 @@ import {ensure} from '../scanner';
 import {WEEKDAYS, type Span} from '../schedule';
 import {withoutSpans} from '../spans';
 import {isOpening, isWeekly, weeklyDays} from './context';
-import type {Scope, Statement} from './statements';
+import type {Scope} from './lists';
+import type {Statement} from './statements';
 
 /** "9h-19h sauf le lundi de 12h à 14h" could be Monday's hours or its break. */
 function couldBeBreak(spans: Span[], usual: Span[]): boolean {

@@ -12,7 +12,7 @@ export type DayPart = 'morning' | 'noon' | 'afternoon' | 'evening';
 
 type Meaning =
   | {kind: 'days' | 'season'; selector: Selector}
-  | {kind: 'times'; spans: Span[]}
+  | {kind: 'times'; spans: Span[]; namesParts?: boolean}
   | {kind: 'part'; part: DayPart}
   | {kind: 'closed' | 'appointment' | 'walkIn' | 'except' | 'holidaysToo'};
 
@@ -36,6 +36,7 @@ const KEYWORDS: [RegExp, Meaning][] = [
     ),
     {kind: 'holidaysToo'},
   ],
+  [word("(?:toute|reste de) l'annee"), {kind: 'season', selector: {}}],
   [word('matins?|matinees?'), {kind: 'part', part: 'morning'}],
   [word('apres[- ]?midis?|aprem'), {kind: 'part', part: 'afternoon'}],
   [word('soirs?|soirees?'), {kind: 'part', part: 'evening'}],
@@ -52,7 +53,7 @@ const SEPARATORS: [RegExp, Link][] = [
 
 const FILLER = sticky(
   `[:=]|[ld]'|(?:${[
-    "toute l'annee|toute la journee|journee continue|en continu|sans interruption|non[- ]?stop",
+    'toute la journee|journee continue|en continu|sans interruption|non[- ]?stop',
     'au public|au mois|tous|toutes|chaque|uniquement|seulement|exclusivement|inclus',
     'nous sommes|nous vous accueillons|vous accueille|est|sont',
     'nos|notre|votre|horaires?|heures|hebdomadaires?|annuel(?:le)?s?',
@@ -73,6 +74,8 @@ function readMeaning(scanner: Scanner): Meaning | undefined {
   }
   const season = readSeason(scanner);
   if (season) {
+    // In "nov-mar", "mar" is more likely March than Tuesday.
+    ensure(!scanner.peek(/- ?mar(?![a-z])/y));
     return {kind: 'season', selector: season};
   }
   const days = readNamedDay(scanner) ?? readDays(scanner);
@@ -106,8 +109,8 @@ function scan(text: string): Phrase[] {
 }
 
 /** In "9h-12h le matin, l'après-midi 14h-18h" the parts of the day add nothing. */
-function isLabel(phrase: Phrase, before?: Phrase, after?: Phrase): boolean {
-  if (phrase.kind !== 'part' || before?.kind !== 'times') {
+function isLabel(phrase: Phrase, after?: Phrase): boolean {
+  if (phrase.kind !== 'part') {
     return false;
   }
   return after?.link === 'none'
@@ -123,7 +126,9 @@ export function readPhrases(text: string): Phrase[] {
     if (phrase.kind === 'times' && last?.kind === 'times') {
       ensure(last.spans.every(([, to]) => to <= (phrase.spans[0]?.[0] ?? 0)));
       last.spans = [...last.spans, ...phrase.spans];
-    } else if (!isLabel(phrase, last, all[index + 1])) {
+    } else if (last?.kind === 'times' && isLabel(phrase, all[index + 1])) {
+      last.namesParts = true;
+    } else {
       phrases.push(phrase);
     }
   });

@@ -13,6 +13,12 @@ const BOOKED = '"sur rendez-vous"';
 
 const UNDERSTOOD = {
   'days and times': [
+    ['Mar 9h-12h, Sa 9h-11h', 'Tu 09:00-12:00; Sa 09:00-11:00'],
+    ['Samedi 19h-22h, dimanche midi 12h-14h', 'Sa 19:00-22:00; Su 12:00-14:00'],
+    [
+      'Matin : lun-ven 9h-12h. Après-midi : lundi et jeudi 14h-17h',
+      'Mo-Fr 09:00-12:00, Mo,Th 14:00-17:00',
+    ],
     [
       'Du mardi au samedi 7h-13h et 15h30-19h, dimanche 7h-12h30',
       'Tu-Sa 07:00-13:00,15:30-19:00; Su 07:00-12:30',
@@ -135,6 +141,18 @@ const UNDERSTOOD = {
   ],
   seasons: [
     [
+      'Lun-ven 9h-12h 14h-17h. En août : fermé l’après-midi',
+      'Mo-Fr 09:00-12:00,14:00-17:00; Aug 14:00-17:00 off',
+    ],
+    [
+      'Juillet-août : tlj 10h-19h. Le reste de l’année : samedi 14h-18h',
+      'Sa 14:00-18:00; Jul-Aug 10:00-19:00',
+    ],
+    [
+      'Mai-juin :\nLundi : fermé\nMardi : 9h-12h',
+      'May-Jun Tu 09:00-12:00; May-Jun Mo off',
+    ],
+    [
       'Du 1er avril au 30 septembre : lun-ven 9h-19h, samedi 9h-12h. D’octobre à mars : lun-ven 10h-17h',
       'Oct-Mar Mo-Fr 10:00-17:00; Apr-Sep Mo-Fr 09:00-19:00; Apr-Sep Sa 09:00-12:00',
     ],
@@ -220,6 +238,10 @@ test.each([
   'Lundi 9h-12h, fermé le lundi',
   'Fermé dimanche, lundi, mardi 9h-12h',
   'Avril-septembre : tlj 9h-19h. Octobre-mars : tlj 9h-17h. Fermé le lundi',
+  'Lundi 2h-6h',
+  'Lundi : fermé / 14h-18h\nMardi : 9h-12h',
+  'Du mardi au dimanche matin 7h-13h et 15h-19h',
+  'Oct - mar : lun-ven 9h-17h',
   'Du 31 avril au 3 mai 9h-12h',
 ])('makes no claim for "%s"', text => {
   expect(asOsm(text)).toBeNull();

@@ -1,7 +1,7 @@
 import {ensure} from '../scanner';
 import {WEEKDAYS, type Selector} from '../schedule';
 import {isWeekly, weeklyDays} from './context';
-import type {Scope} from './statements';
+import type {Scope} from './lists';
 
 export const sameSeason = (a: Scope, b: Scope) =>
   JSON.stringify(a.season) === JSON.stringify(b.season);

@@ -1,19 +1,24 @@
 import {ensure} from '../scanner';
-import type {Selector, Span} from '../schedule';
-import type {DayPart, Link, Phrase} from './phrases';
-
-/** Days, a season or a part of the day, in any mix: "le lundi matin en août". */
-export interface Scope {
-  days: Selector[];
-  season?: Selector;
-  part?: DayPart;
-}
+import type {Span} from '../schedule';
+import {
+  addToScope,
+  isScope,
+  listHasOwnHours,
+  listLength,
+  takeTrailingList,
+  type Scope,
+} from './lists';
+import {readClosings, readExceptions} from './negations';
+import {isInPart} from './parts';
+import type {Link, Phrase} from './phrases';
 
 /** One thing that the text says, such as "le samedi de 9h à 12h". */
 export interface Statement extends Scope {
   link: Link;
   state?: 'closed' | 'appointment' | 'walkIn';
   spans?: Span[];
+  /** Its later spans were given their own part of the day. */
+  spansNameParts?: boolean;
   /** The kind of its first phrase. A season that leads is a heading. */
   lead: Phrase['kind'];
   holidaysToo?: true;
@@ -25,133 +30,6 @@ export interface Statement extends Scope {
   underHeading?: boolean;
   /** Its days are not written, and come from the statements around it. */
   daysImplied?: boolean;
-}
-
-const isScope = (phrase?: Phrase) =>
-  phrase?.kind === 'days' ||
-  phrase?.kind === 'season' ||
-  phrase?.kind === 'part';
-
-/** How many phrases at the head of the queue form one list of days. */
-function listLength(queue: Phrase[]): number {
-  const end = queue.findIndex(
-    (phrase, index) =>
-      !isScope(phrase) || (index > 0 && phrase.link === 'stop'),
-  );
-  return end < 0 ? queue.length : end;
-}
-
-/** The list at the head of the queue is directly followed by what holds on it. */
-function listHasOwnHours(queue: Phrase[]): boolean {
-  const length = listLength(queue);
-  const [next, further] = queue.slice(length, length + 2);
-  return (
-    next?.link === 'none' &&
-    (next.kind === 'times' ||
-      (next.kind === 'appointment' && further?.link !== 'none') ||
-      (next.kind === 'closed' && further?.link !== 'none'))
-  );
-}
-
-/**
- * Takes the list that completes what was just said. In "fermé le lundi, du
- * mardi au samedi 9h-19h" its end belongs to the hours that follow.
- */
-function takeTrailingList(queue: Phrase[]): Phrase[] {
-  const list = queue.slice(0, listLength(queue));
-  const commas = list.flatMap(({link}, index) =>
-    index > 0 && link === 'comma' ? index : [],
-  );
-  if (!listHasOwnHours(queue) || commas.length === 0) {
-    return queue.splice(0, list.length);
-  }
-  ensure(commas.length === 1);
-  return queue.splice(0, commas[0]);
-}
-
-function addToScope(scope: Scope, phrase: Phrase): void {
-  if (phrase.kind === 'part') {
-    ensure(!scope.part);
-    scope.part = phrase.part;
-  } else if (phrase.kind === 'days') {
-    // "Lundi 25 décembre" and "les lundis fériés" are not lists.
-    const {holiday, dates} = phrase.selector;
-    ensure(
-      phrase.link !== 'none' || scope.days.length === 0 || !(holiday || dates),
-    );
-    // "Lundi matin et jeudi 14h-17h" gives no hours for Monday.
-    ensure(!scope.part || scope.days.length === 0);
-    scope.days.push(phrase.selector);
-  } else if (phrase.kind === 'season') {
-    const earlier = scope.season?.dates ?? [];
-    const {dates} = phrase.selector;
-    ensure(!scope.season || (dates && earlier.length > 0));
-    scope.season = dates ? {dates: [...earlier, ...dates]} : phrase.selector;
-  }
-}
-
-/** "Le dimanche après-midi, le lundi et en août" is three scopes. */
-function splitScopes(list: Phrase[]): Scope[] {
-  ensure(list.length > 0);
-  const scopes: Scope[] = [];
-  for (const phrase of list) {
-    const last = scopes[scopes.length - 1];
-    const sameKind = {
-      days: phrase.link === 'none' || !(last?.part || last?.season),
-      season: phrase.link === 'none' || last?.season !== undefined,
-      part: phrase.link === 'none',
-    };
-    if (last && sameKind[phrase.kind as keyof typeof sameKind]) {
-      addToScope(last, phrase);
-    } else {
-      // In "lundi midi et soir" the second part is Monday's too.
-      const scope = {days: phrase.kind === 'part' ? (last?.days ?? []) : []};
-      addToScope(scope, phrase);
-      scopes.push(scope);
-    }
-  }
-  return scopes;
-}
-
-function takeSpans(queue: Phrase[]): Span[] | undefined {
-  const [next] = queue;
-  if (next?.kind === 'times' && next.link === 'none') {
-    queue.shift();
-    return next.spans;
-  }
-  return undefined;
-}
-
-function readExceptions(statement: Statement, queue: Phrase[]): void {
-  ensure(statement.exceptions.length === 0);
-  if (!statement.spans) {
-    statement.exceptions = splitScopes(queue.splice(0, listLength(queue)));
-    return;
-  }
-  statement.exceptions = splitScopes(takeTrailingList(queue));
-  statement.exceptionSpans = takeSpans(queue);
-  if (queue[0]?.kind === 'closed' && queue[1]?.link !== 'none') {
-    queue.shift();
-  }
-}
-
-/** "Fermé le lundi et en août", "fermé entre 12h et 14h". */
-function readClosings(first: Statement, queue: Phrase[]): Statement[] {
-  const scopes =
-    isScope(queue[0]) && queue[0]?.link !== 'stop'
-      ? splitScopes(takeTrailingList(queue))
-      : [];
-  const spans = takeSpans(queue);
-  ensure(spans ? scopes.length <= 1 : scopes.length > 0);
-  const closings = (scopes.length > 0 ? scopes : [{days: []}]).map(
-    (scope): Statement => ({...first, ...scope, state: 'closed', spans}),
-  );
-  if (queue[0]?.kind === 'except') {
-    queue.shift();
-    const exceptions = splitScopes(takeTrailingList(queue));
-    return closings.map(closing => ({...closing, exceptions}));
-  }
-  return closings;
 }
 
 function takesScope(statement: Statement, queue: Phrase[]): boolean {
@@ -172,13 +50,21 @@ function takesScope(statement: Statement, queue: Phrase[]): boolean {
   if (statement.lead === 'appointment' && !statement.spans) {
     return true;
   }
-  // What comes after the hours completes them, unless it has hours of its own.
-  return next?.link === 'none'
-    ? statement.days.length === 0 || !listHasOwnHours(queue)
-    : !listHasOwnHours(queue) &&
-        (statement.days.length === 0 ||
-          (next?.kind === 'season' &&
-            queue[listLength(queue)]?.kind !== 'times'));
+  // What comes after the hours completes them, unless it starts something else.
+  const after = queue[listLength(queue)];
+  const startsAnother = after?.link === 'none' && after.kind !== 'except';
+  if (next?.link === 'none') {
+    ensure(
+      !(after?.kind === 'closed' && startsAnother && statement.days.length > 0),
+    );
+    return statement.days.length === 0 || !listHasOwnHours(queue);
+  }
+  if (next?.kind === 'season') {
+    return next.link === 'stop'
+      ? !after
+      : !startsAnother && after?.kind !== 'times';
+  }
+  return !startsAnother && statement.days.length === 0;
 }
 
 function takesAppointment(statement: Statement, queue: Phrase[]): boolean {
@@ -207,6 +93,8 @@ function extend(statement: Statement, queue: Phrase[], next: Phrase): boolean {
       const list = statement.spans
         ? takeTrailingList(queue)
         : queue.splice(0, listLength(queue));
+      // "Lundi matin et jeudi 14h-17h" gives no hours for Monday.
+      ensure(!/days part days/.test(list.map(({kind}) => kind).join(' ')));
       list.forEach(phrase => addToScope(statement, phrase));
       return true;
     }
@@ -218,12 +106,17 @@ function extend(statement: Statement, queue: Phrase[], next: Phrase): boolean {
         return false;
       }
       statement.spans = next.spans;
+      statement.spansNameParts = next.namesParts;
       break;
     case 'closed':
       if (statement.spans || statement.state) {
         return false;
       }
-      ensure(next.link === 'none' || next.link === 'stop');
+      // On a line of its own, "fermé le lundi" does not end the line above.
+      ensure(
+        next.link === 'none' ||
+          (next.link === 'stop' && queue[1]?.link !== 'none'),
+      );
       statement.state = 'closed';
       break;
     case 'appointment':
@@ -245,6 +138,13 @@ function extend(statement: Statement, queue: Phrase[], next: Phrase): boolean {
   return true;
 }
 
+function ensureComplete({spans, state, part, spansNameParts}: Statement): void {
+  ensure(spans || (state && state !== 'walkIn'));
+  // "Du mardi au dimanche matin 7h-19h" does not say when Sunday ends.
+  const labelled = spansNameParts ? spans?.slice(0, 1) : spans;
+  ensure(!part || !labelled || labelled.every(span => isInPart(span, part)));
+}
+
 export function readStatements(phrases: Phrase[]): Statement[] {
   const queue = [...phrases];
   const statements: Statement[] = [];
@@ -257,9 +157,7 @@ export function readStatements(phrases: Phrase[]): Statement[] {
       continue;
     }
     while (queue[0] && extend(statement, queue, queue[0])) {}
-    ensure(
-      statement.spans || (statement.state && statement.state !== 'walkIn'),
-    );
+    ensureComplete(statement);
     statements.push(statement);
   }
   return statements;

@@ -16,7 +16,7 @@ const SPANS = [
     `(${TIME})${MORNING} ?(?:-?>|-|\u2192|(?:jusqu')?a(?![a-z])) ?(${TIME})${MORNING}`,
   ),
   sticky(`entre (${TIME}) et (${TIME})`),
-  sticky(`(${MARKED})(?: ?/ ?| )(${MARKED})`),
+  sticky(`(?!midi)(${MARKED})(?: ?/ ?| )(${MARKED})`),
 ];
 const ALWAYS =
   /24 ?(?:heures?|h)? ?(?:\/|sur) ?24(?: ?h(?![a-z]))?|jour et nuit/y;
@@ -24,6 +24,10 @@ const ALWAYS =
 /** Past these, "9h-5h" more likely means five in the afternoon. */
 const LONGEST_NIGHT_SPAN = 19 * 60;
 const LATEST_NIGHT_END = 9 * 60;
+
+/** "2h-6h" is how some people write the afternoon. */
+const isSmallHours = ([from, to]: Span) =>
+  from >= 60 && from < 5 * 60 && to <= 8 * 60;
 
 function minutesOf(time = ''): number {
   if (time === 'midi' || time === 'minuit') {
@@ -42,7 +46,7 @@ export function readSpan(scanner: Scanner): Span | undefined {
     const match = scanner.take(pattern);
     if (match) {
       const [from, to] = spanBetween(minutesOf(match[1]), minutesOf(match[2]));
-      ensure(from < DAY_MINUTES);
+      ensure(from < DAY_MINUTES && !isSmallHours([from, to]));
       ensure(
         to <= DAY_MINUTES ||
           (to - from <= LONGEST_NIGHT_SPAN &&

@@ -4,9 +4,11 @@ import {expect, test} from 'vitest';
 import {disagreements} from '../../../test/hoursOracle';
 import {rulesArbitrary, wallTimeArbitrary} from '../../../test/schedules';
 import {readHours} from '../readHours';
+import {erasesARule} from './readOsm';
 import {writeOsm} from './writeOsm';
 
 test.each([
+  ['Mo-Fr 9h-12h30', 'Mo-Fr 09:00-12:30'],
   ['24/7', 'Mo-Su 00:00-24:00'],
   ['mon-fri 9:00 – 17:30;', 'Mo-Fr 09:00-17:30'],
   ['Sa-Tu 19:30-00:00', 'Mo-Tu,Sa-Su 19:30-24:00'],
@@ -19,7 +21,7 @@ test.each([
   ['Dec 24: 08:00-16:00', 'Dec 24 08:00-16:00'],
   [
     'Mo 09:00-12:00; 2021 Dec 27-28,Dec 30 off',
-    'Mo 09:00-12:00; 2021 Dec 27-2021 Dec 28,2021 Dec 30 off',
+    'Mo 09:00-12:00; Dec 30 unknown; 2021 Dec 27-2021 Dec 28 off',
   ],
   [
     'Mo 09:00-12:00; 2026 Dec 24-Jan 02 closed "congés"',
@@ -44,6 +46,8 @@ test.each([
   'Mo 10:00-13:00-14:00-19:00',
   'Mo 09:00-09:00',
   'Mo 09:60-12:00',
+  'Tu-Sa 09:00-12:00; 14:00-19:00',
+  'Mo-Fr 08:00-12:00; Mo-Fr 14:00-18:00',
   'sunrise-sunset',
   'Mo-Fr 09:00-12:00; SH off',
   'Mo-Fr 09:00-12:00 "appeler avant"',
@@ -57,6 +61,7 @@ test.each([
 test('reads back what it writes', () => {
   fc.assert(
     fc.property(rulesArbitrary({nights: true}), rules => {
+      fc.pre(!erasesARule(rules));
       expect(readHours(writeOsm(rules))).toEqual({rules});
     }),
     {numRuns: 500},
@@ -68,6 +73,7 @@ test('is open exactly when the opening_hours library says so', () => {
   const times = fc.array(wallTimeArbitrary, {minLength: 60, maxLength: 60});
   fc.assert(
     fc.property(rulesArbitrary(), times, (rules, sample) => {
+      fc.pre(!erasesARule(rules));
       expect(disagreements(writeOsm(rules), sample)).toEqual([]);
     }),
     {numRuns: 200},

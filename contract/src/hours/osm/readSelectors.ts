@@ -26,11 +26,11 @@ const MORE_DAYS = sticky(`, ?(?=${WEEKDAY}|ph(?![a-z]))`);
 const monthNumber = (name = '') => MONTH_NAMES.indexOf(name) + 1;
 const weekdayNumber = (name = '') => WEEKDAY_NAMES.indexOf(name.slice(0, 2));
 
-function readDateRanges(scanner: Scanner, earlierYear?: number): DateRange[] {
+function readDateRanges(scanner: Scanner): DateRange[] {
   const [, year, month, day, toYear, toMonth, toDay, sameMonthDay] =
     scanner.expect(DATES);
   const from = {
-    year: numberOrNone(year) ?? earlierYear,
+    year: numberOrNone(year),
     month: monthNumber(month),
     day: numberOrNone(day),
   };
@@ -65,9 +65,7 @@ function readDates(scanner: Scanner): Selector[] {
     if (easter) {
       feasts.push({easter: Number(`${easter[1] ?? ''}${easter[2] ?? 0}`)});
     } else {
-      // In "2021 Dec 27,Dec 30" the year holds for the whole list.
-      const year = Math.floor((dates[dates.length - 1]?.[1] ?? 0) / 10_000);
-      dates.push(...readDateRanges(scanner, year || undefined));
+      dates.push(...readDateRanges(scanner));
     }
   } while (scanner.take(MORE_DATES));
   return dates.length > 0 ? [{dates}, ...feasts] : feasts;

@@ -75,7 +75,8 @@ export function writeOsm(rules: Rule[]): string {
       on.map(selector => {
         const days = writeSelector(selector).filter(Boolean).join(' ');
         const words = [
-          days || 'Mo-Su',
+          // Alone, "Mar" could be taken for the French Tuesday.
+          days === '' || days === 'Mar' ? `${days} Mo-Su`.trim() : days,
           spans.map(writeSpan).join(','),
           MODIFIERS[state],
         ];

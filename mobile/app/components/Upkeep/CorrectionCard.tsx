@@ -1,4 +1,3 @@
-import {pathOf} from '@village/contract/notifications/target';
 import {fieldsOf, type Correction} from '@village/contract/upkeep/correction';
 import {StyleSheet, View} from 'react-native';
 
@@ -35,7 +34,7 @@ export function CorrectionCard({correction, namesEntry}: Props) {
   const declining = useWrite('DELETE /villages/:slug/corrections/:id', {
     onDone: () => showToast(t('declined')),
   });
-  const {id, village, entryId, entryName, authorName, note} = correction;
+  const {id, entryId, entryName, authorName, note} = correction;
   const fields = fieldsOf(correction.changes);
   const disabled = accepting.disabled || declining.disabled;
 
@@ -49,7 +48,7 @@ export function CorrectionCard({correction, namesEntry}: Props) {
             </Text>
             <TextLink
               label={t('seeEntry')}
-              onPress={() => go.open(pathOf(village, `entry:${entryId}`))}
+              onPress={() => go.push('Entry', {id: entryId})}
             />
           </View>
         )}

@@ -1,5 +1,4 @@
 import {CATEGORIES, tradeLabel} from '@village/contract/directory/categories';
-import {pathOf} from '@village/contract/notifications/target';
 import type {EntryToReview} from '@village/contract/upkeep/gaps';
 
 import {joinParts} from '../../common/format';
@@ -22,7 +21,7 @@ export function ReviewCard({entry, gaps}: EntryToReview) {
         <Thumb icon={CATEGORIES[entry.category].icon} url={entry.logoUrl} />
       }
       trailingIcon="chevron-right"
-      onPress={() => go.open(pathOf(entry.village, `entry:${entry.id}`))}
+      onPress={() => go.push('Entry', {id: entry.id})}
     />
   );
 }
