@@ -6,7 +6,7 @@ const judo = {kind: 'association', name: 'Judo club', category: 'Sport'};
 async function clubWithPresident(api, village) {
   const [entry, president] = [
     await api.addEntry(village, judo),
-    await api.signUp('Claude'),
+    await api.signUp('Maxime'),
   ];
   await api.addPublisher(village, entry, president);
   return {entry, president};
@@ -29,7 +29,7 @@ test('a president hands the club over to the next', async ({
   await press(page, 'Invite someone');
   const link = await shown(page, /invitation\?token=/).textContent();
   await shot('team');
-  await press(page, 'Step down, Claude');
+  await press(page, 'Step down, Maxime');
   await press(page, 'Step down');
   await expect(page.getByRole('heading', {name: 'More'})).toBeVisible();
   await expect(page.getByRole('button', {name: 'Publisher space'})).toHaveCount(
