@@ -87,7 +87,7 @@ test.describe('in French', () => {
     });
     expect(saved.phone).toBe('0261910002');
     expect(saved.hours).toMatch(
-      /^Tu-Th 07:00-13:00,15:30-19:00; Fr-Sa 07:00-13:00,15:30-01:00; Jul-Aug .*; PH off; Su\[1\] 08:00-12:00$/,
+      /^Tu-Th 07:00-13:00,15:30-19:00; Fr-Sa 07:00-13:00,15:30-01:00; Jul-Aug .*; Su\[1\] 08:00-12:00; PH off$/,
     );
 
     await townHall.goBack();

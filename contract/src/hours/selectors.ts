@@ -43,14 +43,16 @@ export function selects(selector: Selector, day: CalendarDay): boolean {
   );
 }
 
-/** It picks out holidays or single dates, where others set a routine. */
-export function namesDays({holiday, easter, dates}: Selector): boolean {
+export function namesDates({easter, dates}: Selector): boolean {
   return (
-    holiday === true ||
     easter !== undefined ||
     (dates?.every(range => range[0] === range[1] || !isYearly(range)) ?? false)
   );
 }
+
+/** It picks out holidays or single dates, where others set a routine. */
+export const namesDays = (selector: Selector) =>
+  selector.holiday === true || namesDates(selector);
 
 /** The day lies in the part of the year whose routine the selector sets. */
 export function inSeason(selector: Selector, day: CalendarDay): boolean {

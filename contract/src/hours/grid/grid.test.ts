@@ -28,11 +28,11 @@ test.each([
 
 test('dates that a week cannot show outlive an edit', () => {
   const grid = gridOf(
-    'Mo 09:00-12:00; PH off; Sa[1] 09:00-11:00; 2027 Dec 27 off',
+    'Mo 09:00-12:00; Sa[1] 09:00-11:00; PH off; 2027 Dec 27 off',
   );
   const week = grid.week.with(1, {open: [[840, 1020]], appointment: []});
   expect(writeGrid({...grid, week})).toBe(
-    'Mo 09:00-12:00; Tu 14:00-17:00; PH off; Sa[1] 09:00-11:00; 2027 Dec 27 off',
+    'Mo 09:00-12:00; Tu 14:00-17:00; Sa[1] 09:00-11:00; PH off; 2027 Dec 27 off',
   );
 });
 

@@ -1,6 +1,7 @@
 import {opensDoors, type DayHours} from '../dayPlan';
 import {writeOsm} from '../osm/writeOsm';
 import {WEEKDAYS, type DateRange, type Rule, type Selector} from '../schedule';
+import {namesDates} from '../selectors';
 import {isWholeDay} from '../spans';
 
 /** Seven days, Monday first. */
@@ -65,6 +66,9 @@ function weekRules(week: Week, season: Selector, onHolidays: boolean): Rule[] {
     });
 }
 
+/** A given date wins over public holidays; a first Saturday does not. */
+const isForDates = ({on}: Rule) => on.every(namesDates);
+
 export function gridRules({week, seasons, holidays, kept}: Grid): Rule[] {
   const asUsual = holidays === 'usual';
   // A weekday left out reads as closed, as long as another one is open.
@@ -76,10 +80,11 @@ export function gridRules({week, seasons, holidays, kept}: Grid): Rule[] {
     ...seasons.flatMap(({dates, week: days}) =>
       weekRules(days, {dates: [dates]}, asUsual),
     ),
+    ...kept.filter(rule => !isForDates(rule)),
     ...(typeof holidays === 'string'
       ? []
       : dayRules([{holiday: true}], holidays)),
-    ...kept,
+    ...kept.filter(isForDates),
   ];
 }
 

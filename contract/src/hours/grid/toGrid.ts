@@ -2,7 +2,7 @@ import {shiftDay} from '../../time/days';
 import {calendarDay, type CalendarDay} from '../calendarDay';
 import {planDay, type DayHours} from '../dayPlan';
 import {WEEKDAYS, type Rule, type Schedule, type Selector} from '../schedule';
-import {dayOfDate, isYearly, namesDays} from '../selectors';
+import {dayOfDate, isYearly, namesDates} from '../selectors';
 import {gridRules, isClosedDay, sameHours, type Grid, type Week} from './grid';
 
 const ANY_VILLAGE = '01001';
@@ -24,10 +24,7 @@ function piecesOf({rules}: Schedule): Piece[] {
 }
 
 const fitsGrid = ({rule, on}: Piece) =>
-  rule.state !== 'unknown' &&
-  !on.nth &&
-  !on.weeks &&
-  !namesDays({...on, holiday: undefined});
+  rule.state !== 'unknown' && !on.nth && !on.weeks && !namesDates(on);
 
 function hoursOn(pieces: Piece[], facts: Partial<CalendarDay>): DayHours {
   const {open, appointment} = planDay(

@@ -6,6 +6,7 @@ import {Card} from '../../../ui/Card';
 import {FieldFrame} from '../../../ui/fields/FieldFrame';
 import {TextBox} from '../../../ui/fields/TextBox';
 import {Notice} from '../../../ui/Notice';
+import {Text} from '../../../ui/Text';
 import {TextLink} from '../../../ui/TextLink';
 import {RuleLines} from '../RuleLines';
 import {GridEditor} from './GridEditor';
@@ -25,8 +26,9 @@ export function HoursEditor({label, value, onChange, error}: Props) {
 
   if (grid) {
     return (
-      <FieldFrame label={label} hint={t('gridHint')} error={error}>
+      <FieldFrame label={label} error={error}>
         <View style={layout.stack}>
+          <Text variant="secondary">{t('gridHint')}</Text>
           {editor.replaced !== null && (
             <Notice
               message={t('replacing')}
