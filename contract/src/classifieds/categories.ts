@@ -1,21 +1,17 @@
+import {detail} from '../posts/detail';
 import {fold} from '../text/fold';
 
-const category = <Icon extends string>(fr: string, en: string, icon: Icon) => ({
-  label: {fr, en},
-  icon,
-});
-
 export const AD_CATEGORIES = {
-  home: category('Maison', 'Home', 'sofa'),
-  garden: category('Jardin et bricolage', 'Garden and DIY', 'shovel'),
-  children: category('Enfants', 'Children', 'teddy-bear'),
-  clothing: category('Vêtements', 'Clothing', 'tshirt-crew'),
-  leisure: category('Loisirs', 'Leisure', 'bike'),
-  electronics: category('Multimédia', 'Electronics', 'television'),
-  vehicles: category('Véhicules', 'Vehicles', 'car'),
-  housing: category('Logement', 'Housing', 'home-city'),
-  services: category('Services et emploi', 'Services and jobs', 'handshake'),
-  other: category('Divers', 'Other', 'tag'),
+  home: detail('Maison', 'Home', 'sofa'),
+  garden: detail('Jardin et bricolage', 'Garden and DIY', 'shovel'),
+  children: detail('Enfants', 'Children', 'teddy-bear'),
+  clothing: detail('Vêtements', 'Clothing', 'tshirt-crew'),
+  leisure: detail('Loisirs', 'Leisure', 'bike'),
+  electronics: detail('Multimédia', 'Electronics', 'television'),
+  vehicles: detail('Véhicules', 'Vehicles', 'car'),
+  housing: detail('Logement', 'Housing', 'home-city'),
+  services: detail('Services et emploi', 'Services and jobs', 'handshake'),
+  other: detail('Divers', 'Other', 'tag'),
 };
 
 export type AdCategory = keyof typeof AD_CATEGORIES;

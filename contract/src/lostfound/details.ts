@@ -1,15 +1,5 @@
 import type {Language, Localised} from '../language';
-
-export interface Detail {
-  label: Localised;
-  /** A Material Design icon name. */
-  icon: string;
-}
-
-const detail = <Icon extends string>(fr: string, en: string, icon: Icon) => ({
-  label: {fr, en},
-  icon,
-});
+import {detail} from '../posts/detail';
 
 export const SPECIES = {
   cat: detail('Chat', 'Cat', 'cat'),
