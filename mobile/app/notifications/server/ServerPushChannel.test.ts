@@ -1,5 +1,6 @@
 import {aNotification, resetPhone} from '../../../test/notifications';
-import {answerWith, noSignal} from '../../../test/scriptedServer';
+import {aSession, answerWith, noSignal} from '../../../test/scriptedServer';
+import {signInWith} from '../../auth/session';
 import {SILENCE_MS} from './openStream';
 import {LAST_RETRY_MS, ServerPushChannel} from './ServerPushChannel';
 
@@ -88,4 +89,15 @@ test('a tab whose stream was taken does not fight for it', async () => {
   await streams[0].write('event: replaced\ndata: {}\n\n');
   await pass(10 * LAST_RETRY_MS);
   expect(streams.map(({isOpen}) => isOpen)).toEqual([false]);
+});
+
+test('a new session is joined at the next heartbeat, once', async () => {
+  const session = aSession(2);
+  await signInWith(Promise.resolve(session));
+  await streams[0].write('event: heartbeat\ndata: {}\n\n');
+  await streams[0].write('event: heartbeat\ndata: {}\n\n');
+
+  expect(calls.slice(1).map(({headers}) => headers.Authorization)).toEqual([
+    `Bearer ${session.accessToken}`,
+  ]);
 });

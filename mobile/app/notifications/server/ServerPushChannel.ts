@@ -8,6 +8,7 @@ import {Platform} from 'react-native';
 
 import {readPreference} from '../../common/preferences';
 import {callApi} from '../../services/api/callApi';
+import {freshAccessToken} from '../../services/api/client';
 import {taps} from '../device/taps';
 import {Handlers} from '../Handlers';
 import {position} from '../preferences';
@@ -25,6 +26,7 @@ export class ServerPushChannel implements PushChannel {
   private token?: string;
   private topics: Topic[] = [];
   private failures = 0;
+  private registeredWith: string | null = null;
   /** Ends whatever is under way: a registration, a stream or a wait. */
   private cancel = () => {};
   private sending: Promise<unknown> = Promise.resolve();
@@ -61,8 +63,9 @@ export class ServerPushChannel implements PushChannel {
 
   /** One at a time, so that the server ends with the latest topics and account. */
   private send(token: string): Promise<unknown> {
-    const sent = this.sending.then(() =>
-      callApi('POST /devices', {
+    const sent = this.sending.then(async () => {
+      this.registeredWith = await freshAccessToken();
+      return callApi('POST /devices', {
         body: {
           token,
           platform: Platform.OS as DevicePlatform,
@@ -70,8 +73,8 @@ export class ServerPushChannel implements PushChannel {
           after: readPreference(position),
         },
         quiet: true,
-      }),
-    );
+      });
+    });
     this.sending = sent.catch(() => undefined);
     return sent;
   }
@@ -90,7 +93,7 @@ export class ServerPushChannel implements PushChannel {
       return this.retry(token);
     }
     this.cancel = openStream(token, readPreference(position), {
-      onEvent: (event, data) => this.handle(event, data),
+      onEvent: (event, data) => this.handle(token, event, data),
       onLost: () => this.retry(token),
     });
     tidyTray().catch(() => undefined);
@@ -110,12 +113,25 @@ export class ServerPushChannel implements PushChannel {
     this.cancel = () => clearTimeout(timer);
   }
 
-  private async handle(event: StreamEvent, data: string): Promise<void> {
+  /** A change of password gives the same user another session, which the device must join. */
+  private async followSession(token: string): Promise<void> {
+    if ((await freshAccessToken()) !== this.registeredWith) {
+      await this.send(token);
+    }
+  }
+
+  private async handle(
+    token: string,
+    event: StreamEvent,
+    data: string,
+  ): Promise<void> {
     this.failures = 0;
     if (event === 'replaced') {
       // Another tab has the stream. This one takes it back when it is next looked at.
       this.cancel();
-    } else if (event === 'notification') {
+    } else if (event === 'heartbeat') {
+      await this.followSession(token).catch(() => this.retry(token));
+    } else {
       const notification: Notification = JSON.parse(data);
       if (await receive(notification)) {
         this.arrivals.call(notification);
