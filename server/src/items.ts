@@ -1,3 +1,5 @@
+import type {Target} from '@village/contract/notifications/target';
+
 import type {Db, Trx} from './db/tables';
 
 /** Something that a user or a publisher posted, as moderation and messages see it. */
@@ -13,6 +15,12 @@ export interface Item {
   hidden: boolean;
   /** Not resolved, expired or over. */
   current: boolean;
+  /** The town hall's own word, which only its operators can hide. */
+  official?: boolean;
+  /** The only other person who can see a private item, and so report it. */
+  recipientId?: string;
+  /** Where its author finds it, when it has no page of its own. */
+  target?: Target;
 }
 
 export interface ItemKind {

@@ -1,3 +1,4 @@
 import type {Feature} from '../feature';
+import {legalRoutes} from './routes';
 
-export const legal: Feature = {};
+export const legal: Feature = {routes: legalRoutes};

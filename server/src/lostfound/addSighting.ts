@@ -6,6 +6,8 @@ import type {Trx} from '../db/tables';
 import {spend} from '../db/throttle';
 import {newId, now} from '../db/values';
 import {conflict, invalid, tooFast} from '../http/refusals';
+import {mustNotBeBarred} from '../moderation/bars';
+import {mustNotBeBlocked} from '../moderation/blocks';
 import {notifyUsers} from '../notifications/notify';
 import {attachPhoto} from '../photos/store';
 import {isCurrent, targetOf} from '../posts/store';
@@ -25,6 +27,8 @@ async function check(
   caller: Caller,
   {seenAt}: SightingInput,
 ): Promise<void> {
+  await mustNotBeBarred(trx, report.village, caller.id);
+  await mustNotBeBlocked(trx, caller.id, report.ownerId);
   if (report.kind !== 'lost' || !isCurrent(report)) {
     throw conflict('not_searched_for', {
       fr: 'Aucune recherche n’est en cours pour cette annonce.',

@@ -2,6 +2,7 @@ import {distanceKm} from '@village/contract/villages/distance';
 
 import type {Db} from '../db/tables';
 import {findMatches, type Match} from '../matching/findMatches';
+import {estrangedIds} from '../moderation/blocks';
 import {excludedIds} from '../network/excluded';
 import {currentPosts} from '../posts/store';
 import type {ReportRow} from '../posts/tables';
@@ -30,6 +31,7 @@ export async function matchesOf(
     .where('category', '=', report.category)
     .where('id', 'not in', excludedIds(db, village.slug))
     .where('id', 'not in', dismissedIds(db, report.id))
+    .where('ownerId', 'not in', estrangedIds(db, report.ownerId))
     .$narrowType<Pick<ReportRow, 'kind' | 'occurredOn' | 'profile'>>()
     .execute();
   const matches = findMatches(

@@ -4,8 +4,8 @@ import type {Db, Trx} from '../db/tables';
 import {now} from '../db/values';
 import {QUOTA_WINDOW_MS} from './quota';
 
-const NOTIFICATION_LIFE_MS = 60 * DAY_MS;
-const DEVICE_LIFE_MS = 180 * DAY_MS;
+export const NOTIFICATION_LIFE_MS = 60 * DAY_MS;
+export const DEVICE_LIFE_MS = 180 * DAY_MS;
 const KEY_LIFE_MS = 365 * DAY_MS;
 
 export async function purgeNotifications(db: Db): Promise<void> {

@@ -4,6 +4,7 @@ import {DAY_MS} from '@village/contract/time/days';
 
 import {newId, now} from '../db/values';
 import {invalid} from '../http/refusals';
+import {mustNotBeBarred} from '../moderation/bars';
 import {attachPhotos} from '../photos/store';
 import type {PostChanges, PostKind, Writing} from './kind';
 import {ensureRoom} from './quota';
@@ -42,6 +43,7 @@ export async function editPost(
   before: PostRow,
   input: PostChanges,
 ): Promise<PostRow> {
+  await mustNotBeBarred(writing.trx, before.village, before.ownerId);
   const row = await updatePost(writing.trx, before.id, {
     title: input.title,
     description: input.description,
@@ -81,6 +83,7 @@ export async function createPost(
     // The form may have been corrected between a lost reply and the retry.
     return editPost(writing, kind, first, input);
   }
+  await mustNotBeBarred(writing.trx, writing.village.slug, writing.caller.id);
   await ensureRoom(writing, kind);
   const post = {type: kind.type, id: newId(), hidden: 0} as const;
   const row = await writing.trx

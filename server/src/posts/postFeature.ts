@@ -1,11 +1,10 @@
 import {POST_RULES} from '@village/contract/posts/post';
 
 import type {Feature, Preview} from '../feature';
-import type {ItemKind} from '../items';
+import {itemKindOf} from './item';
 import type {PostKind} from './kind';
 import {photosOf} from './present';
 import {postRoutes} from './routes';
-import {setHidden} from './status';
 import {findPost, isRunning} from './store';
 import type {PostRow} from './tables';
 
@@ -22,29 +21,6 @@ function previewOf(row: PostRow): Preview {
   };
 }
 
-function itemKindOf({type}: PostKind): ItemKind {
-  return {
-    async find(db, village, id) {
-      const row = await findPost(db, {type, village, id});
-      return (
-        row && {
-          id,
-          village,
-          title: row.title,
-          text: row.description,
-          photos: photosOf(row),
-          ownerId: row.ownerId,
-          hidden: row.hidden === 1,
-          current: isRunning(row),
-        }
-      );
-    },
-    async setHidden(trx, {id}, hidden) {
-      await setHidden(trx, {type, id}, hidden);
-    },
-  };
-}
-
 /** The routes, link preview and moderation that every type of post has. */
 export function postFeature(
   kind: PostKind,
@@ -56,7 +32,7 @@ export function postFeature(
       postRoutes(api, context, kind);
       ownRoutes.forEach(register => register(api, context));
     },
-    items: {[type]: itemKindOf(kind)},
+    items: {[type]: itemKindOf(type)},
     previews: {
       async [POST_RULES[type].path]({db}, {slug}, id) {
         const row = await findPost(db, {type, village: slug, id});

@@ -5,37 +5,33 @@ import {
 } from '@village/contract/posts/lifecycle';
 import type {Post} from '@village/contract/posts/post';
 
-import {flag, type Trx} from '../db/tables';
+import {flag} from '../db/tables';
 import {now} from '../db/values';
 import {conflict, forbidden} from '../http/refusals';
+import {mustNotBeBarred} from '../moderation/bars';
+import {decide} from '../moderation/hiding';
 import {withdrawNotifications} from '../notifications/withdraw';
-import {concealPhotos} from '../photos/store';
 import {fullLifeFromNow} from './editing';
+import {itemKindOf, toItem} from './item';
 import type {PostKind, Writing} from './kind';
 import {ensureRoom} from './quota';
-import {isRunning, mustOwn, targetOf, updatePost, type PostKey} from './store';
+import {isRunning, mustOwn, targetOf, updatePost} from './store';
 import type {PostRow} from './tables';
 
-export async function setHidden(
-  trx: Trx,
-  post: Pick<PostKey, 'type' | 'id'>,
-  hidden: boolean,
-): Promise<PostRow> {
-  await concealPhotos(trx, targetOf(post), hidden);
-  if (hidden) {
-    await withdrawNotifications(trx, targetOf(post));
-  }
-  return updatePost(trx, post.id, {hidden: flag(hidden)});
-}
-
-function moderate({trx, caller}: Writing, row: PostRow, hidden: boolean) {
+async function moderate({trx, caller}: Writing, row: PostRow, hidden: boolean) {
   if (!caller.isOperator) {
     throw forbidden({
       fr: 'Seule la mairie peut masquer ou rétablir une annonce.',
       en: 'Only the town hall can hide or restore a post.',
     });
   }
-  return setHidden(trx, row, hidden);
+  const subject = {
+    key: {itemType: row.type, itemId: row.id},
+    kind: itemKindOf(row.type),
+    item: toItem(row),
+  };
+  await decide(trx, subject, {hidden});
+  return {...row, hidden: flag(hidden)};
 }
 
 async function resolve({trx, caller}: Writing, row: PostRow) {
@@ -46,6 +42,7 @@ async function resolve({trx, caller}: Writing, row: PostRow) {
 
 async function reopen(writing: Writing, kind: PostKind, row: PostRow) {
   mustOwn(row, writing.caller);
+  await mustNotBeBarred(writing.trx, row.village, row.ownerId);
   if (!hasExpired(row, Date.now())) {
     await ensureRoom(writing, kind);
   }
@@ -74,6 +71,7 @@ export async function renewPost(
   kind: PostKind,
   row: PostRow,
 ): Promise<PostRow> {
+  await mustNotBeBarred(writing.trx, row.village, row.ownerId);
   if (!canRenew(row, Date.now())) {
     throw conflict('not_renewable', {
       fr: `Une annonce non résolue se prolonge à partir de ses ${RENEWAL_DAYS} derniers jours.`,

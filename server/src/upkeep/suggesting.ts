@@ -16,6 +16,7 @@ import {flag, type Trx} from '../db/tables';
 import {spend} from '../db/throttle';
 import {newId, now} from '../db/values';
 import {invalid, tooFast} from '../http/refusals';
+import {mustNotBeBarred} from '../moderation/bars';
 import {notifyUsers} from '../notifications/notify';
 import {toCorrection, waitingCorrections} from './store';
 
@@ -63,6 +64,7 @@ export async function suggestCorrection(
   author: Caller,
   input: CorrectionInput,
 ): Promise<Correction> {
+  await mustNotBeBarred(trx, entry.village, author.id);
   const changes = differences(entry, input.changes);
   if (!input.note && fieldsOf(changes).length === 0) {
     throw invalid('note', NOTHING_TO_CORRECT);
