@@ -17,7 +17,7 @@ export type Translate<Texts> = (
 const LANGUAGES: Language[] = ['fr', 'en'];
 
 /** French puts a space before "?" and inside « », where a line must not break. */
-const keepPunctuationAttached = (text: string) =>
+export const keepPunctuationAttached = (text: string) =>
   text.replace(/ (?=[?!:;»])/g, '\u00a0').replace(/« /g, '«\u00a0');
 
 /**

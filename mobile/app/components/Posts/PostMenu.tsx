@@ -1,18 +1,18 @@
 import {pathOf, type Target} from '@village/contract/notifications/target';
 import type {Post} from '@village/contract/posts/post';
-import {useState} from 'react';
 
+import {useUser} from '../../auth/useUser';
 import {useUiTexts} from '../../locales/ui';
 import {webUrl} from '../../services/api/urls';
 import {shareLink} from '../../services/device/share';
-import {IconButton} from '../../ui/IconButton';
-import {MenuSheet, type MenuItem} from '../../ui/MenuSheet';
+import type {MenuItem} from '../../ui/MenuSheet';
+import {ItemMenu} from '../Moderation/ItemMenu';
 import {useExclusionItems} from '../Network/useExclusionItems';
 import {useOwnerItems} from './useOwnerItems';
 
 export function PostMenu({post}: {post: Post}) {
   const ui = useUiTexts();
-  const [isOpen, setIsOpen] = useState(false);
+  const isOwn = useUser()?.id === post.ownerId;
   const {title} = post;
   const target: Target = `${post.type}:${post.id}`;
   const url = webUrl(pathOf(post.village, target));
@@ -29,18 +29,14 @@ export function PostMenu({post}: {post: Post}) {
   ];
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={ui('moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      <MenuSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={title}
-        items={items}
-      />
-    </>
+    <ItemMenu
+      type={post.type}
+      id={post.id}
+      title={title}
+      hidden={post.status === 'hidden'}
+      isOwn={isOwn}
+      ownerId={post.ownerId}
+      items={items}
+    />
   );
 }
