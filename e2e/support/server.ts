@@ -9,6 +9,8 @@ const PROGRAM = join(__dirname, '../../dist/village.mjs');
 
 export interface Server {
   url: string;
+  pid: number;
+  dataDir: string;
   /** The one-time link that it printed for its empty database. */
   setupLink: string;
   /** Runs a `village` command on its data, and gives what it printed. */
@@ -40,6 +42,8 @@ export async function startServer(): Promise<Server> {
 
   return {
     url: new URL(setupLink).origin,
+    pid: child.pid!,
+    dataDir,
     setupLink,
     async cli(args, input) {
       const run = promisify(execFile)(process.execPath, [PROGRAM, ...args], {
