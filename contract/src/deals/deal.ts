@@ -1,7 +1,7 @@
 import type {Day, Page, PageQuery} from '../api';
 import type {CategoryId} from '../directory/categories';
 
-export interface DealInput {
+export interface DealFields {
   entryId: string;
   title: string;
   conditions: string;
@@ -10,7 +10,12 @@ export interface DealInput {
   validTo: Day;
 }
 
-export interface Deal extends DealInput {
+export interface DealInput extends DealFields {
+  /** Asks for a push, which goes out only for a deal that is valid today. */
+  push?: boolean;
+}
+
+export interface Deal extends DealFields {
   id: string;
   village: string;
   entryName: string;
@@ -18,6 +23,7 @@ export interface Deal extends DealInput {
   entryLogoUrl: string | null;
   /** `code` itself is given only in a signed-in user's detail. */
   hasCode: boolean;
+  pushSent: boolean;
   status: 'published' | 'hidden';
 }
 

@@ -10,6 +10,7 @@ export const dealSchema = Joi.object<DealInput>({
   code: field.clearable(field.text(1, 40)).default(null),
   validFrom: field.day.required(),
   validTo: field.day.required(),
+  push: Joi.boolean(),
 }).custom(field.inOrder('validFrom', 'validTo'));
 
 export const dealQuerySchema = Joi.object<DealQuery>({

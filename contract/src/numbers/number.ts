@@ -1,5 +1,5 @@
 import type {Instant, Page} from '../api';
-import type {Localised} from '../language';
+import type {Labels} from '../text/labels';
 
 export const MAX_NUMBERS = 300;
 
@@ -9,7 +9,7 @@ export const NUMBER_GROUPS = {
   health: {fr: 'Santé', en: 'Health'},
   'town hall': {fr: 'Mairie', en: 'Town hall'},
   utilities: {fr: 'Dépannage et services', en: 'Utilities'},
-} satisfies Record<string, Localised>;
+} satisfies Labels;
 
 export interface NumberInput {
   group: string;

@@ -1,18 +1,12 @@
 import Joi from 'joi';
 
-import {fold} from '../text/fold';
+import {idOfLabel} from '../text/labels';
 import * as field from '../validation/fields';
 import {MAX_NUMBERS, NUMBER_GROUPS, type NumberInput} from './number';
 
-const lettersOf = (text: string) => fold(text).replace(/[^a-z]/g, '');
-
-/** "Santé" and "town_hall" name the usual groups too. */
-const group = field.text(1, 60).custom((typed: string) => {
-  const usual = Object.entries(NUMBER_GROUPS).find(([, label]) =>
-    [label.fr, label.en].map(lettersOf).includes(lettersOf(typed)),
-  );
-  return usual?.[0] ?? typed;
-});
+const group = field
+  .text(1, 60)
+  .custom((typed: string) => idOfLabel(NUMBER_GROUPS, typed));
 
 export const numberSchema = Joi.object<NumberInput>({
   group: group.required(),

@@ -1,5 +1,7 @@
+import {villageTopic} from '@village/contract/notifications/topics';
 import {expect, test} from 'vitest';
 
+import {listen} from '../../test/device';
 import {PASSWORD, useSite} from '../../test/site';
 
 const site = useSite();
@@ -100,4 +102,17 @@ test('a deal outlives its author, and leaves with its entry', async () => {
   expect(await guest.items('deals')).toHaveLength(1);
   await operator.delete(`entries/${entry.id}`);
   expect(await guest.items('deals')).toEqual([]);
+});
+
+test('a deal is pushed to the deals topic only once it is valid', async () => {
+  const {guest, publisher, deal, slug} = await shop();
+  const phone = await listen(guest, [villageTopic(slug, 'deals')]);
+  const early = await publisher.create('deals', {
+    ...deal,
+    validFrom: '2027-07-12',
+    push: true,
+  });
+  const valid = await publisher.create('deals', {...deal, push: true});
+  expect([early.pushSent, valid.pushSent]).toEqual([false, true]);
+  expect(await phone.received()).toMatchObject([{target: `deal:${valid.id}`}]);
 });

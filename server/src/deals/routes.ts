@@ -5,12 +5,11 @@ import {mustPublishFor, publishesFor, type Caller} from '../accounts/caller';
 import type {Context} from '../context';
 import {mapPage, pageOf} from '../db/paging';
 import type {Trx} from '../db/tables';
-import {newId, now} from '../db/values';
 import {writeVillage} from '../db/write';
-import {requireEntry} from '../entries/store';
 import type {Api} from '../http/api';
 import {found, notFound, validated} from '../http/refusals';
 import {withdrawNotifications} from '../notifications/withdraw';
+import {createDeal} from './creation';
 import {
   dealsOf,
   findDeal,
@@ -85,24 +84,10 @@ export function dealRoutes(api: Api, {db}: Context): void {
       access: 'publisher',
       body: dealSchema,
     },
-    ({village: {slug}, caller, body}) =>
-      writeVillage(db, slug, async trx => {
-        mustPublishFor(caller, body.entryId);
-        await requireEntry(trx, slug, body.entryId);
-        const id = newId();
-        await trx
-          .insertInto('deals')
-          .values({
-            ...body,
-            id,
-            village: slug,
-            authorId: caller.id,
-            status: 'published',
-            createdAt: now(),
-          })
-          .execute();
-        return toDeal(found(await findDeal(trx, slug, id)));
-      }),
+    ({village, caller, body}) =>
+      writeVillage(db, village.slug, async trx =>
+        toDeal(await createDeal(trx, village, caller, body)),
+      ),
   );
 
   api.route(
@@ -115,7 +100,7 @@ export function dealRoutes(api: Api, {db}: Context): void {
     ({village: {slug}, params: {id}, caller, body}) =>
       writeVillage(db, slug, async trx => {
         const deal = await managedDeal(trx, slug, id, caller);
-        const edited = validated(dealSchema, {
+        const {push, ...edited} = validated(dealSchema, {
           ...deal,
           ...body,
           entryId: deal.entryId,
@@ -135,8 +120,8 @@ export function dealRoutes(api: Api, {db}: Context): void {
     ({village: {slug}, params: {id}, caller}) =>
       writeVillage(db, slug, async trx => {
         await managedDeal(trx, slug, id, caller);
-        await trx.deleteFrom('deals').where('id', '=', id).execute();
         await withdrawNotifications(trx, `deal:${id}`);
+        await trx.deleteFrom('deals').where('id', '=', id).execute();
       }),
   );
 }

@@ -34,7 +34,7 @@ export function toDeal({
   entryActive,
   ...deal
 }: StoredDeal): Deal {
-  return {...deal, hasCode: deal.code !== null};
+  return {...deal, hasCode: deal.code !== null, pushSent: deal.pushSent === 1};
 }
 
 export function withoutCode(deal: StoredDeal): Deal {

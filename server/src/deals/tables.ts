@@ -1,9 +1,12 @@
 import type {Instant} from '@village/contract/api';
-import type {Deal, DealInput} from '@village/contract/deals/deal';
+import type {Deal, DealFields} from '@village/contract/deals/deal';
+
+import type {Flag} from '../db/tables';
 
 export interface DealRow
-  extends DealInput, Pick<Deal, 'id' | 'village' | 'status'> {
+  extends DealFields, Pick<Deal, 'id' | 'village' | 'status'> {
   authorId: string | null;
+  pushSent: Flag;
   createdAt: Instant;
 }
 

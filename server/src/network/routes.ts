@@ -17,10 +17,10 @@ export function networkRoutes(api: Api, {db, settings}: Context): void {
       access: 'anyone',
       sharedBy: 'everyone',
     },
-    async ({village, neighbours}) => {
+    async ({village, neighbours, staleAt}) => {
       const describe = async (other: VillageRecord) => ({
         ...place(village, other),
-        ...(await bustleOf(db, other)),
+        ...(await bustleOf(db, other, staleAt)),
       });
       return {
         village: await describe(village),

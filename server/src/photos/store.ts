@@ -1,7 +1,7 @@
 import {DAY_MS} from '@village/contract/time/days';
 
 import {flag, type Db, type Trx} from '../db/tables';
-import {now} from '../db/values';
+import {newId, now} from '../db/values';
 import {invalid} from '../http/refusals';
 import {photoIdOf, photoUrl} from './links';
 
@@ -64,6 +64,32 @@ export async function attachPhoto(
   }
   const [attached = null] = await attachPhotos(trx, holding, url ? [url] : []);
   return attached;
+}
+
+/**
+ * For a duplicated record: when the URL is the public photo of another record
+ * of that type, gives a copy as if the user had uploaded it.
+ */
+export async function borrowPhoto(
+  trx: Trx,
+  url: string,
+  {type, village, by}: Pick<Holding, 'village' | 'by'> & {type: string},
+): Promise<string> {
+  const photo = await trx
+    .selectFrom('photos')
+    .selectAll()
+    .where(eb => eb.and({id: photoIdOf(url), village, concealed: 0}))
+    .where('holder', 'like', `${type}:%`)
+    .executeTakeFirst();
+  if (!photo) {
+    return url;
+  }
+  const id = newId();
+  await trx
+    .insertInto('photos')
+    .values({...photo, id, holder: null, uploaderId: by, createdAt: now()})
+    .execute();
+  return photoUrl(id);
 }
 
 export async function deletePhotos(trx: Trx, holders: string[]): Promise<void> {

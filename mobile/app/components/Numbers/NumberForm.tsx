@@ -4,6 +4,7 @@ import {
   type NumberInput,
 } from '@village/contract/numbers/number';
 import {numberSchema} from '@village/contract/numbers/schemas';
+import {labelOfId} from '@village/contract/text/labels';
 
 import {DeleteButton} from '../../common/DeleteButton';
 import {FormScreen} from '../../common/forms/FormScreen';
@@ -17,7 +18,6 @@ import {useWrite} from '../../services/api/useWrite';
 import {ChoiceField} from '../../ui/fields/ChoiceField';
 import {InstantField} from '../../ui/fields/InstantField';
 import {TextField} from '../../ui/fields/TextField';
-import {groupLabel} from './groups';
 
 const BLANK: NumberInput = {
   group: 'health',
@@ -71,7 +71,7 @@ export function NumberForm({number}: {number?: ImportantNumber}) {
         label={t('group')}
         options={groups.map(value => ({
           value,
-          label: groupLabel(value, language),
+          label: labelOfId(NUMBER_GROUPS, value, language),
         }))}
       />
       <TextField control={control} name="label" label={t('label')} />

@@ -1,12 +1,16 @@
 import type {Page} from '@village/contract/api';
-import type {ImportantNumber} from '@village/contract/numbers/number';
+import {
+  NUMBER_GROUPS,
+  type ImportantNumber,
+} from '@village/contract/numbers/number';
+import {labelOfId} from '@village/contract/text/labels';
 import type {ReactNode} from 'react';
 
 import {ReadingList} from '../../common/ReadingList';
 import {useLanguage} from '../../locales/useLanguage';
 import type {Reading} from '../../services/api/reading';
 import {Section} from '../../ui/Section';
-import {byGroup, groupLabel} from './groups';
+import {byGroup} from './groups';
 
 interface Props {
   reading: Reading<Page<ImportantNumber>>;
@@ -27,7 +31,7 @@ export function NumberGroups({children, ...list}: Props) {
       {...list}
       items={byGroup(list.reading.data?.items)}
       renderItem={({item}) => (
-        <Section title={groupLabel(item.id, language)}>
+        <Section title={labelOfId(NUMBER_GROUPS, item.id, language)}>
           {item.numbers.map(children)}
         </Section>
       )}

@@ -1,14 +1,4 @@
-import type {Language, Localised} from '@village/contract/language';
-import {
-  NUMBER_GROUPS,
-  type ImportantNumber,
-} from '@village/contract/numbers/number';
-
-const LABELS = new Map<string, Localised>(Object.entries(NUMBER_GROUPS));
-
-export function groupLabel(group: string, language: Language): string {
-  return LABELS.get(group)?.[language] ?? group;
-}
+import type {ImportantNumber} from '@village/contract/numbers/number';
 
 export interface NumberGroup {
   id: string;

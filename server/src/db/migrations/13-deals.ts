@@ -17,6 +17,7 @@ export async function up(db: Schema): Promise<void> {
     .addColumn('validFrom', 'text', required)
     .addColumn('validTo', 'text', required)
     .addColumn('status', 'text', required)
+    .addColumn('pushSent', 'integer', required)
     .execute();
   await index(db, 'deals', 'village', 'validTo').execute();
   await index(db, 'deals', 'entryId').execute();
