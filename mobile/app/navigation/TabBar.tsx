@@ -22,7 +22,9 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   }
 
   return (
-    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      role="navigation"
+      style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({key, name}, index) => {
           const {label, icon, activeIcon} = tabs[name as TabName];
@@ -37,13 +39,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               onPress={() => press(key, name, isActive)}
               style={styles.tab}>
               <Icon name={isActive ? activeIcon : icon} tone={tone} />
-              <Text
-                variant="caption"
-                tone={tone}
-                bold={isActive}
-                center
-                numberOfLines={1}
-                adjustsFontSizeToFit>
+              <Text variant="caption" tone={tone} bold={isActive} center>
                 {label[language]}
               </Text>
             </Touchable>
@@ -61,13 +57,18 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
     backgroundColor: colors.ground,
   },
-  tabs: {flexDirection: 'row', width: '100%', maxWidth: sizes.column},
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    width: '100%',
+    maxWidth: sizes.column,
+  },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     minWidth: sizes.target,
     minHeight: sizes.target,
+    paddingHorizontal: 2,
     paddingVertical: space.sm,
   },
 });
