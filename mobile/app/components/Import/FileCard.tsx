@@ -12,6 +12,9 @@ import {Card} from '../../ui/Card';
 import {Notice} from '../../ui/Notice';
 import {Text} from '../../ui/Text';
 
+/** A department's register takes the server far longer to read than any other call. */
+const READING_MS = 120_000;
+
 export function FileCard() {
   const t = useImportTexts();
   const slug = useSlug();
@@ -30,6 +33,7 @@ export function FileCard() {
       const {id} = await uploadFile('POST /villages/:slug/imports', file, {
         params: {slug},
         quiet: true,
+        replyMs: READING_MS,
       });
       go.push('ImportReview', {id});
     } catch (error) {

@@ -6,11 +6,17 @@ import {request, type CallOptions} from './callApi';
 import {TIMEOUT_MS} from './client';
 import type {Address} from './urls';
 
+interface UploadOptions {
+  fields?: Record<string, string>;
+  /** How long the server may take once it has the whole file. */
+  replyMs?: number;
+}
+
 /** Sends a file as multipart. It times out only when it stops making progress. */
 export async function uploadFile<Name extends WriteRoute>(
   route: Name,
   file: LocalFile,
-  options: Address<Name> & CallOptions & {fields?: Record<string, string>},
+  options: Address<Name> & CallOptions & UploadOptions,
 ): Promise<ReplyOf<Name>> {
   const body = new FormData();
   for (const [name, value] of Object.entries(options.fields ?? {})) {
@@ -20,9 +26,9 @@ export async function uploadFile<Name extends WriteRoute>(
 
   const stall = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const restartTimer = () => {
+  const restartTimer = (ms = TIMEOUT_MS) => {
     clearTimeout(timer);
-    timer = setTimeout(() => stall.abort(), TIMEOUT_MS);
+    timer = setTimeout(() => stall.abort(), ms);
   };
   restartTimer();
   try {
@@ -34,8 +40,9 @@ export async function uploadFile<Name extends WriteRoute>(
         headers: {'Content-Type': 'multipart/form-data'},
         timeout: 0,
         signal: stall.signal,
-        onUploadProgress: restartTimer,
-        onDownloadProgress: restartTimer,
+        onUploadProgress: ({progress}) =>
+          restartTimer(progress === 1 ? options.replyMs : undefined),
+        onDownloadProgress: () => restartTimer(),
       },
     );
   } finally {
