@@ -12,11 +12,11 @@ interface Props {
 }
 
 export function RoleGuard({guard, children}: Props) {
-  const {role, isOperator, isPublisher} = useRole();
+  const {role, isOperator, canPublish} = useRole();
   const isGuest = role === 'guest';
   const passes = {
     user: !isGuest,
-    publisher: isPublisher || isOperator,
+    publisher: canPublish,
     operator: isOperator,
   }[guard];
 

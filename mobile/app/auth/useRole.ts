@@ -8,6 +8,8 @@ export interface Standing {
   role: Role | 'guest';
   isOperator: boolean;
   isPublisher: boolean;
+  /** For an entry or for the town hall. */
+  canPublish: boolean;
   /** The entries that the user publishes for. */
   entryIds: string[];
   /** Null stands for the town hall. */
@@ -28,6 +30,7 @@ export function useRole(slug?: string): Standing {
       role: user ? (membership?.role ?? 'resident') : 'guest',
       isOperator,
       isPublisher: entryIds.length > 0,
+      canPublish: isOperator || entryIds.length > 0,
       entryIds,
       canManage: entryId =>
         isOperator || (entryId !== null && entryIds.includes(entryId)),

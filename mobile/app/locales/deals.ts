@@ -36,6 +36,5 @@ export const useDealTexts = defineTexts('deals', {
   },
   validFrom: {fr: 'Premier jour', en: 'First day'},
   validTo: {fr: 'Dernier jour', en: 'Last day'},
-  saved: {fr: 'L’offre est enregistrée.', en: 'The deal is saved.'},
   deleteQuestion: {fr: 'Supprimer cette offre ?', en: 'Delete this deal?'},
 });

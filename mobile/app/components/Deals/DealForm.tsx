@@ -15,8 +15,9 @@ import {useWrite} from '../../services/api/useWrite';
 import {DayField} from '../../ui/fields/DayField';
 import {SelectField} from '../../ui/fields/SelectField';
 import {TextField} from '../../ui/fields/TextField';
-import {showToast} from '../../ui/showToast';
 import {useOwnEntryOptions} from '../Directory/useOwnEntryOptions';
+import {PushField} from '../Publications/PushField';
+import {tellPublished} from '../Publications/tellPublished';
 
 const USUAL_DAYS = 14;
 
@@ -38,21 +39,21 @@ export function DealForm({deal, entryId}: Props) {
     code: null,
     validFrom: today(clock),
     validTo: shiftDay(today(clock), USUAL_DAYS),
+    push: false,
   };
   const form = useApiForm({
     schema: dealSchema,
     values,
-    submit: body =>
-      deal
+    async submit(body) {
+      const saved = await (deal
         ? callApi('PATCH /villages/:slug/deals/:id', {
             params: {slug, id: deal.id},
             body,
           })
-        : callApi('POST /villages/:slug/deals', {params: {slug}, body}),
-    onDone() {
-      showToast(t('saved'), {tone: 'success'});
-      go.back();
+        : callApi('POST /villages/:slug/deals', {params: {slug}, body}));
+      tellPublished(saved, body.push);
     },
+    onDone: go.back,
   });
   const remove = useWrite('DELETE /villages/:slug/deals/:id', {
     onDone: go.back,
@@ -106,6 +107,7 @@ export function DealForm({deal, entryId}: Props) {
       />
       <DayField control={control} name="validFrom" label={t('validFrom')} />
       <DayField control={control} name="validTo" label={t('validTo')} />
+      {!deal && <PushField control={control} name="push" audience="toDeals" />}
     </FormScreen>
   );
 }

@@ -12,22 +12,21 @@ import {useOfferedDeals} from './useOfferedDeals';
 export function DealsScreen() {
   const t = useDealTexts();
   const go = useGo();
-  const {isOperator, isPublisher} = useRole();
-  const canPost = isOperator || isPublisher;
+  const {canPublish} = useRole();
   const reading = usePages('GET /villages/:slug/deals');
 
   return (
     <Screen
       title={t('title')}
       fab={
-        canPost && (
+        canPublish && (
           <WriteFab label={t('add')} onPress={() => go.push('DealForm')} />
         )
       }>
       <ReadingList
         reading={reading}
         items={useOfferedDeals(reading.data?.items)}
-        aboveFab={canPost}
+        aboveFab={canPublish}
         renderItem={({item}) => <DealCard deal={item} />}
         empty={
           <EmptyState

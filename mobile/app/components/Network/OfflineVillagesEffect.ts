@@ -10,6 +10,10 @@ const WORTH_SAVING = [
   'GET /villages/:slug/numbers',
   'GET /villages/:slug',
   'GET /villages/:slug/entries',
+  'GET /villages/:slug/home',
+  'GET /villages/:slug/events',
+  'GET /villages/:slug/announcements',
+  'GET /villages/:slug/lostfound',
 ] as const;
 
 async function save(slugs: string[]): Promise<void> {

@@ -3,6 +3,7 @@ import type {Localised} from '@village/contract/language';
 import type {ComponentType} from 'react';
 
 import {EntryDeals} from '../../Deals/EntryDeals';
+import {EntryPublications} from '../../Publications/EntryPublications';
 import {InfoTab} from './InfoTab';
 import type {SectionProps} from './sectionProps';
 
@@ -21,5 +22,17 @@ export const ENTRY_TABS: EntryTab[] = [
     label: {fr: 'Offres', en: 'Deals'},
     Content: EntryDeals,
     isFor: entry => entry.kind === 'merchant',
+  },
+  {
+    id: 'agenda',
+    label: {fr: 'Agenda', en: 'Agenda'},
+    Content: EntryPublications,
+    isFor: entry => entry.kind === 'merchant',
+  },
+  {
+    id: 'news',
+    label: {fr: 'Agenda et actualités', en: 'Events and news'},
+    Content: EntryPublications,
+    isFor: entry => entry.kind === 'association',
   },
 ];
