@@ -1,6 +1,7 @@
-import {migrate} from './db/migrate';
+import {keepBackup} from './backups/rotation';
+import {LATEST_SCHEMA, migrate, schemaOf} from './db/migrate';
 import {openDatabase} from './db/open';
-import {loadSecret} from './db/secret';
+import {Secret} from './db/secret';
 import type {Db} from './db/tables';
 import {createMailer, type Mailer} from './mail/mailer';
 import type {Settings} from './settings';
@@ -10,21 +11,34 @@ import {VillageLookup} from './villages/lookup';
 export interface Context {
   settings: Settings;
   db: Db;
-  /** Signs tokens and links. Made at random with the database, and kept in it. */
-  secret: string;
+  secret: Secret;
   /** Absent unless `SMTP_URL` is set. */
   mailer?: Mailer;
   villages: VillageLookup;
 }
 
+async function upgrade(db: Db, settings: Settings): Promise<void> {
+  const schema = await schemaOf(db);
+  if (schema === LATEST_SCHEMA) {
+    return;
+  }
+  if (schema) {
+    const file = await keepBackup(settings, 'before-migration');
+    console.error(`Upgrading the database. Its former state is in ${file}`);
+  }
+  await migrate(db);
+}
+
 export async function openContext(settings: Settings): Promise<Context> {
   const db = await openDatabase(settings);
   try {
-    await migrate(db);
+    await upgrade(db, settings);
+    const secret = new Secret(db);
+    await secret.refresh();
     return {
       settings,
       db,
-      secret: await loadSecret(db),
+      secret,
       mailer: createMailer(settings),
       villages: new VillageLookup(db),
     };

@@ -5,8 +5,10 @@ import {
   timingSafeEqual,
 } from 'node:crypto';
 
-export function sign(secret: string, ...parts: (string | number)[]): string {
-  return createHmac('sha256', secret)
+import type {Secret} from './db/secret';
+
+export function sign(secret: Secret, ...parts: (string | number)[]): string {
+  return createHmac('sha256', secret.value)
     .update(JSON.stringify(parts.map(String)))
     .digest('base64url');
 }

@@ -15,10 +15,15 @@ export interface Caller {
   entryIds: string[];
 }
 
-function sessionIdOf(request: FastifyRequest, header: string): string {
+function sessionIdOf(
+  request: FastifyRequest,
+  header: string,
+  key: string,
+): string {
   try {
     return request.server.jwt.verify<{sid: string}>(
       header.replace(/^Bearer /i, ''),
+      {key},
     ).sid;
   } catch {
     throw notSignedIn();
@@ -26,7 +31,7 @@ function sessionIdOf(request: FastifyRequest, header: string): string {
 }
 
 export async function identify(
-  {db}: Context,
+  {db, secret}: Context,
   request: FastifyRequest,
   slug?: string,
 ): Promise<Caller | undefined> {
@@ -38,7 +43,7 @@ export async function identify(
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'users.displayName', 'sessions.id as sessionId'])
-    .where('sessions.id', '=', sessionIdOf(request, header))
+    .where('sessions.id', '=', sessionIdOf(request, header, secret.value))
     .executeTakeFirst();
   if (!user) {
     throw notSignedIn();

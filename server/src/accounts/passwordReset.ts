@@ -6,6 +6,7 @@ import type {Language} from '@village/contract/language';
 import {HOUR_MS} from '@village/contract/time/days';
 
 import type {Context} from '../context';
+import type {Secret} from '../db/secret';
 import {spend} from '../db/throttle';
 import {lockUser, transact} from '../db/write';
 import type {Api} from '../http/api';
@@ -22,7 +23,7 @@ export const RESET_HOURS = 24;
 
 /** It signs the current password's hash, so it stops working once used. */
 function resetToken(
-  secret: string,
+  secret: Secret,
   {id, passwordHash}: UserRow,
   until: number,
 ): string {

@@ -3,6 +3,7 @@ import type {Session} from '@village/contract/accounts/user';
 import {DAY_MS} from '@village/contract/time/days';
 
 import type {Context} from '../context';
+import type {Secret} from '../db/secret';
 import type {Db} from '../db/tables';
 import {newId, now} from '../db/values';
 import {notSignedIn} from '../http/refusals';
@@ -14,14 +15,14 @@ const ACCESS_LIFETIME = '15m';
 const IDLE_LIFETIME_MS = 365 * DAY_MS;
 
 function refreshTokenOf(
-  secret: string,
+  secret: Secret,
   id: string,
   generation: number,
 ): string {
   return `${id}.${generation}.${sign(secret, 'refresh', id, generation)}`;
 }
 
-function readRefreshToken(secret: string, token: string) {
+function readRefreshToken(secret: Secret, token: string) {
   const [id = '', number] = token.split('.');
   const generation = Number(number);
   return isSameToken(token, refreshTokenOf(secret, id, generation))
@@ -35,7 +36,10 @@ async function issue(
   {id, userId, generation}: SessionRow,
 ): Promise<Session> {
   return {
-    accessToken: jwt.sign({sub: userId, sid: id}, {expiresIn: ACCESS_LIFETIME}),
+    accessToken: jwt.sign(
+      {sub: userId, sid: id},
+      {key: secret.value, expiresIn: ACCESS_LIFETIME},
+    ),
     refreshToken: refreshTokenOf(secret, id, generation),
     user: await loadUser(db, userId),
   };

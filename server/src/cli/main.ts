@@ -2,6 +2,7 @@
 import {Command} from 'commander';
 
 import {features} from '../features';
+import {refusalFor} from '../http/failures';
 import {Refusal} from '../http/refusals';
 import {serve} from './serve';
 import {withContext} from './withContext';
@@ -14,7 +15,9 @@ function causeOf(error: unknown): string {
     return faults.map(([field, text]) => `${field}: ${text.en}`).join(' ');
   }
   const {message, code} = error as NodeJS.ErrnoException;
-  return message || String(code);
+  const cause = message || String(code);
+  const refusal = refusalFor(error as Error);
+  return refusal.status > 500 ? `${refusal.message} (${cause})` : cause;
 }
 
 const program = new Command('village')

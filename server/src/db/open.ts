@@ -1,36 +1,42 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {
-  Kysely,
-  PostgresDialect,
-  SqliteAdapter,
-  SqliteDialect,
-  type Dialect,
-} from 'kysely';
+import {Kysely, PostgresDialect, SqliteAdapter, SqliteDialect} from 'kysely';
 
 import {logFailure} from '../log';
 import type {Settings} from '../settings';
+import {PATIENCE_MS, SqliteDriver} from './SqliteDriver';
 import type {Db} from './tables';
 
-async function sqlite(file: string): Promise<Dialect> {
+export const IN_MEMORY = ':memory:';
+const MAX_IDLE_LOG_BYTES = 16 * 1024 * 1024;
+
+export async function openSqlite(file: string): Promise<Db> {
   const {default: Sqlite} = await import('better-sqlite3');
-  const database = new Sqlite(file, {timeout: 10_000});
+  const database = new Sqlite(file, {timeout: PATIENCE_MS});
   database.pragma('journal_mode = WAL');
   // With WAL, anything less acknowledges writes that are not on disk yet.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return new SqliteDialect({database});
+  // Or the log would keep for ever the size that a restore gave it.
+  database.pragma(`journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);
+  const dialect = new SqliteDialect({database});
+  dialect.createDriver = () => new SqliteDriver(database);
+  return new Kysely({dialect});
 }
 
-async function postgres(connectionString: string): Promise<Dialect> {
+async function openPostgres(connectionString: string): Promise<Db> {
   const {default: pg} = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({connectionString, connectionTimeoutMillis: 5000});
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
   // A dropped connection is replaced on the next query; unheard, it would end the process.
   pool.on('error', error => logFailure('A database connection', error));
   pool.on('connect', client => client.on('error', () => {}));
-  return new PostgresDialect({pool});
+  return new Kysely({dialect: new PostgresDialect({pool})});
 }
 
 export async function openDatabase({
@@ -38,11 +44,10 @@ export async function openDatabase({
   dataDir,
 }: Settings): Promise<Db> {
   if (databaseUrl) {
-    const open = databaseUrl === ':memory:' ? sqlite : postgres;
-    return new Kysely({dialect: await open(databaseUrl)});
+    return (databaseUrl === IN_MEMORY ? openSqlite : openPostgres)(databaseUrl);
   }
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
-  return new Kysely({dialect: await sqlite(join(dataDir, 'village.db'))});
+  return openSqlite(join(dataDir, 'village.db'));
 }
 
 export function isSqlite<Schema>(db: Kysely<Schema>): boolean {

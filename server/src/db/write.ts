@@ -1,6 +1,3 @@
-import {sql} from 'kysely';
-
-import {isSqlite} from './open';
 import type {Db, Trx} from './tables';
 
 const DEADLOCK = '40P01';
@@ -16,13 +13,7 @@ export async function transact<Result>(
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await db.transaction().execute(async trx => {
-        if (isSqlite(trx)) {
-          // Takes the write lock now: SQLite cannot wait for it once a transaction has read.
-          await sql`delete from secrets where 0`.execute(trx);
-        }
-        return work(trx);
-      });
+      return await db.transaction().execute(work);
     } catch (error) {
       if (
         (error as {code?: string}).code !== DEADLOCK ||

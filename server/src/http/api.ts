@@ -105,6 +105,7 @@ export class Api {
       );
     }
 
+    await this.context.secret.refresh();
     // An expired token must not stand in the way of getting a new one.
     const caller = route.name.includes(' /auth/')
       ? undefined

@@ -4,7 +4,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 import {logFailure} from '../log';
 import {Refusal, notFound, tooLarge} from './refusals';
 
-const DISK_FULL = /^(SQLITE_FULL|SQLITE_IOERR|ENOSPC|53100)/;
+const DISK_FULL = /^(SQLITE_FULL|SQLITE_IOERR|ENOSPC|EDQUOT|53100)/;
 const DATABASE_DOWN =
   /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|08|53300|57P)/;
 
@@ -15,7 +15,7 @@ export function unreadable(): Refusal {
   });
 }
 
-function refusalFor(
+export function refusalFor(
   error: Error & {code?: string; statusCode?: number},
 ): Refusal {
   const {code = '', statusCode = 500} = error;

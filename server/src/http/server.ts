@@ -39,7 +39,7 @@ export async function buildServer(context: Context): Promise<Api> {
   });
   app.setErrorHandler<Error>(sendFailure);
   acceptJson(app);
-  await app.register(jwt, {secret: context.secret});
+  await app.register(jwt, {secret: context.secret.value});
   await app.register(multipart);
 
   const api = new Api(app, context);

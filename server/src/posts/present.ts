@@ -1,5 +1,6 @@
 import type {Post} from '@village/contract/posts/post';
 
+import type {Secret} from '../db/secret';
 import {signPhotoUrl} from '../photos/links';
 import type {PostKind} from './kind';
 import {isCurrent} from './store';
@@ -9,7 +10,7 @@ export const photosOf = (row: PostRow): string[] => JSON.parse(row.photos);
 
 /** A post as that viewer may see it. Only those entitled to a hidden one may be given it. */
 export function presentPost(
-  secret: string,
+  secret: Secret,
   kind: PostKind,
   row: PostRow,
   viewerId?: string,

@@ -4,6 +4,7 @@ import {hashPassword} from '../accounts/passwords';
 import {openSession} from '../accounts/sessions';
 import {makeOperator} from '../accounts/store';
 import type {Context} from '../context';
+import type {Secret} from '../db/secret';
 import {transact} from '../db/write';
 import type {Api} from '../http/api';
 import {forbidden} from '../http/refusals';
@@ -11,7 +12,7 @@ import {siteUrl} from '../settings';
 import {isSameToken, sign} from '../signing';
 import {createVillage, hasVillages} from './store';
 
-const setupToken = (secret: string) => sign(secret, 'setup');
+const setupToken = (secret: Secret) => sign(secret, 'setup');
 
 /** Works only until the first village exists. */
 export function setupLink({settings, secret}: Context): string {

@@ -75,7 +75,8 @@ export async function createVillage(
       ...village,
       timezone,
       foldedName: foldName(village.name),
-      revision: 0,
+      // Not zero: a server may have cached a village of this slug that a restore removed.
+      revision: Date.now(),
       welcome: '',
       townHallAddress: '',
       createdAt: now(),

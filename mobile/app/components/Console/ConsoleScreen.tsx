@@ -2,6 +2,7 @@ import {useVillage} from '../../common/useVillage';
 import {useConsoleTexts} from '../../locales/console';
 import {MenuRows} from '../../navigation/MenuRows';
 import {Screen} from '../../ui/Screen';
+import {HostingWarnings} from './HostingWarnings';
 
 export function ConsoleScreen() {
   const t = useConsoleTexts();
@@ -9,6 +10,7 @@ export function ConsoleScreen() {
 
   return (
     <Screen title={t('title')} ground="backdrop" scroll>
+      <HostingWarnings />
       <MenuRows
         place="console"
         title={t('queues')}
