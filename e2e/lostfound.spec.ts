@@ -2,9 +2,11 @@ import {aFoundCat, aLostCat} from '../server/test/posts';
 import {newEmail} from './support/api';
 import {choosePhotos, field, press, shown} from './support/app';
 import {expect, test} from './support/fixtures';
+import {say} from './support/moderation';
 import {addReport, card, choose, describePost} from './support/posts';
+import {listening} from './support/push';
 
-test('a lost cat is found, matched and resolved', async ({
+test('a lost cat is found, matched, talked over and resolved', async ({
   page,
   village,
   api,
@@ -32,12 +34,29 @@ test('a lost cat is found, matched and resolved', async ({
   await card(finders, lost.title).click();
   await expect(shown(finders, 'Call 06 39 98 00 01')).toBeVisible();
 
-  await open(`/lostfound/${lost.id}`, {as: owner});
+  await press(finders, 'Send a message');
+  await say(finders, 'Je crois que c’est la vôtre.');
+  await expect(finders).toHaveURL(/\/messages\//);
+
+  await Promise.all([
+    listening(page),
+    open(`/lostfound/${lost.id}`, {as: owner}),
+  ]);
   await expect(card(page, found.title)).toBeVisible();
+  await press(page, 'Open the conversation');
+  await expect(shown(page, 'Je crois que c’est la vôtre.')).toBeVisible();
+  await say(page, 'C’est elle, j’arrive.');
+  await expect(shown(finders, 'C’est elle, j’arrive.')).toBeVisible();
+  await expect(field(page, 'Your message')).toHaveValue('');
+  await say(finders, 'Je vous attends.');
+  await expect(shown(page, 'Je vous attends.')).toBeVisible();
+
+  await press(page, 'Back');
   await press(page, 'Mark as resolved');
   await expect(shown(page, 'Reopen the report')).toBeVisible();
 
   await finders.reload();
+  await press(finders, /This post has ended/);
   await expect(shown(finders, /^Resolved$/)).toBeVisible();
   await expect(shown(finders, /06 39 98/)).toHaveCount(0);
 });
