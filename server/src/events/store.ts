@@ -13,9 +13,10 @@ import {
   toPublication,
   type StoredPublication,
 } from '../publications/store';
+import type {Secret} from '../signing';
 
 export function toEvent(
-  secret: string,
+  secret: Secret,
   stored: StoredPublication,
 ): VillageEvent {
   const {text, startAt, endAt, overAt, place, category, imageUrl, hidden} =
