@@ -11,50 +11,79 @@ export interface Server {
   url: string;
   pid: number;
   dataDir: string;
-  /** The one-time link that it printed for its empty database. */
+  /** The one-time link that it printed, if its database was empty. */
   setupLink: string;
+  /** All that it has printed so far. */
+  logs(): string;
   /** Runs a `village` command on its data, and gives what it printed. */
   cli(args: string[], input?: string): Promise<string>;
+  /** Ends it with SIGKILL, and keeps its data. */
+  kill(): Promise<void>;
   stop(): Promise<void>;
 }
 
-/** The built server, on a free port and an empty data folder. */
-export async function startServer(): Promise<Server> {
-  const dataDir = await mkdtemp(join(tmpdir(), 'village-e2e-'));
-  const env = {PATH: process.env.PATH, DATA_DIR: dataDir, PORT: '0'};
-  const child = spawn(process.execPath, [PROGRAM, 'serve'], {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
+interface Options {
+  /** Environment variables, such as `DATABASE_URL` or an earlier server's `DATA_DIR`. */
+  settings?: Record<string, string>;
+  program?: string;
+  /** For a test that provokes failures: they are kept in `logs` but not shown. */
+  quiet?: boolean;
+}
 
-  const setupLink = await new Promise<string>((resolve, reject) => {
-    let printed = '';
-    child.stdout.on('data', chunk => {
-      printed += chunk;
-      const [, link] = /(http\S+\/setup\?token=\S+)\n/.exec(printed) ?? [];
-      if (link) {
-        resolve(link);
-      }
-    });
-    exit.then(() => reject(new Error('The server ended before it listened.')));
+/** The built server, by default on a free port and an empty data folder. */
+export async function startServer({
+  settings = {},
+  program = PROGRAM,
+  quiet = false,
+}: Options = {}): Promise<Server> {
+  const dataDir =
+    settings.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'village-e2e-')));
+  const env = {
+    PATH: process.env.PATH,
+    DATA_DIR: dataDir,
+    PORT: '0',
+    ...settings,
+  };
+  const child = spawn(process.execPath, [program, 'serve'], {
+    env,
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
+  const exit = once(child, 'close');
+  let printed = '';
+  child.stdout.on('data', chunk => (printed += chunk));
+  child.stderr.on('data', chunk => {
+    printed += chunk;
+    if (!quiet) {
+      process.stderr.write(chunk);
+    }
+  });
+
+  await Promise.race([once(child.stdout, 'data'), exit]);
+  const [, url] = /Listening on (\S+)/.exec(printed) ?? [];
+  if (!url) {
+    throw new Error(`The server ended before it listened: ${printed}`);
+  }
+  const kill = async () => {
+    child.kill('SIGKILL');
+    await exit;
+  };
 
   return {
-    url: new URL(setupLink).origin,
+    url,
     pid: child.pid!,
     dataDir,
-    setupLink,
+    setupLink: /http\S+\/setup\?token=\S+/.exec(printed)?.[0] ?? '',
+    logs: () => printed,
     async cli(args, input) {
-      const run = promisify(execFile)(process.execPath, [PROGRAM, ...args], {
+      const run = promisify(execFile)(process.execPath, [program, ...args], {
         env,
       });
       run.child.stdin?.end(input);
       return (await run).stdout;
     },
+    kill,
     async stop() {
-      child.kill('SIGKILL');
-      await exit;
+      await kill();
       await rm(dataDir, {recursive: true, force: true});
     },
   };
