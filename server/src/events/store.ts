@@ -3,6 +3,7 @@ import type {EventQuery, VillageEvent} from '@village/contract/events/event';
 
 import type {Context} from '../context';
 import {mapPage, pageOf} from '../db/paging';
+import type {Secret} from '../db/secret';
 import type {Db} from '../db/tables';
 import {now} from '../db/values';
 import type {VillageCall} from '../http/route';
@@ -13,7 +14,6 @@ import {
   toPublication,
   type StoredPublication,
 } from '../publications/store';
-import type {Secret} from '../signing';
 
 export function toEvent(
   secret: Secret,
