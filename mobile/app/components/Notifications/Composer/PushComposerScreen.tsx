@@ -1,4 +1,5 @@
 import {MAX_PUSH_BODY} from '@village/contract/notifications/notification';
+import {PUSH_TARGET_TYPES} from '@village/contract/notifications/target';
 import {useWatch} from 'react-hook-form';
 
 import {FormScreen} from '../../../common/forms/FormScreen';
@@ -14,7 +15,6 @@ import {TARGET_ICONS} from '../icons';
 import {blankPush, pushFormSchema, toPush} from './pushForm';
 import {SentPushes} from './SentPushes';
 import {TargetField} from './TargetField';
-import {LISTED_TYPES} from './targetLists';
 import {useTopicOptions} from './useTopicOptions';
 
 export function PushComposerScreen() {
@@ -66,7 +66,7 @@ export function PushComposerScreen() {
         name="targetType"
         label={t('targetType')}
         noneLabel={t('nothing')}
-        options={LISTED_TYPES.map(type => ({
+        options={PUSH_TARGET_TYPES.map(type => ({
           value: type,
           label: t(type),
           icon: TARGET_ICONS[type],

@@ -1,3 +1,4 @@
+import type {PushTargetType} from '@village/contract/notifications/target';
 import {useEffect} from 'react';
 import type {Control} from 'react-hook-form';
 
@@ -7,16 +8,11 @@ import {useUiTexts} from '../../../locales/ui';
 import {usePages} from '../../../services/api/usePages';
 import {SelectField} from '../../../ui/fields/SelectField';
 import type {PushValues} from './pushForm';
-import {
-  labelOf,
-  TARGET_LISTS,
-  type ListedItem,
-  type ListedType,
-} from './targetLists';
+import {labelOf, TARGET_LISTS, type ListedItem} from './targetLists';
 
 interface Props {
   control: Control<PushValues>;
-  type: ListedType;
+  type: PushTargetType;
 }
 
 export function TargetField({control, type}: Props) {

@@ -1,14 +1,15 @@
 import {pushSchema} from '@village/contract/notifications/schemas';
-import type {Target} from '@village/contract/notifications/target';
+import type {
+  PushTargetType,
+  Target,
+} from '@village/contract/notifications/target';
 import {villageTopic, type Topic} from '@village/contract/notifications/topics';
-
-import type {ListedType} from './targetLists';
 
 export interface PushValues {
   topic: Topic;
   title: string;
   body: string;
-  targetType: ListedType | null;
+  targetType: PushTargetType | null;
   target: Target | null;
 }
 
