@@ -146,6 +146,23 @@ describe('reports', () => {
     ).toEqual([]);
   });
 
+  it('hide a publisher’s announcement, but only queue the town hall’s', async () => {
+    const village = await site.village();
+    const entry = await village.entry();
+    const news = {title: 'Coupure d’eau', body: 'Jeudi de 8 h à 12 h.'};
+    const official = await village.operator.create('announcements', news);
+    const other = await (
+      await village.publisher(entry)
+    ).create('announcements', {...news, entryId: entry.id});
+    for (const {id} of [official, other]) {
+      await reportBy(3, village, {itemType: 'announcement', itemId: id});
+    }
+    expect(await village.guest.items('announcements')).toMatchObject([
+      {id: official.id},
+    ]);
+    expect((await village.operator.get('queues')).body.reports).toBe(2);
+  });
+
   it('hide a deal too', async () => {
     const village = await site.village();
     const {id: entryId} = await village.entry();

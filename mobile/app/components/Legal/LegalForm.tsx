@@ -38,6 +38,7 @@ export function LegalForm({stored, title}: Props) {
   const field = {
     control: form.control,
     multiline: true,
+    tall: true,
     maxLength: MAX_LEGAL_LENGTH,
   };
 

@@ -20,14 +20,15 @@ export function LegalScreen({page}: ScreenProps<'Legal'>) {
     <ReadingScreen {...useLegalPage(page)}>
       {({text, editedAt}) => (
         <>
-          <Prose text={text[language] || text.fr} />
           {page === 'contact' && (
             <Button
               icon="town-hall"
+              variant="outline"
               label={t('townHall')}
               onPress={() => go.push('About')}
             />
           )}
+          <Prose text={text[language] || text.fr} />
           {editedAt && (
             <Text variant="secondary" tone="muted">
               {t('editedOn', {day: format.date(editedAt, 'full')})}

@@ -1,7 +1,9 @@
 import type {ConversationDetail} from '@village/contract/messages/conversation';
+import {StyleSheet, View} from 'react-native';
 
 import {useMessageTexts} from '../../locales/messages';
 import {useGo} from '../../navigation/useGo';
+import {colors} from '../../styles/theme';
 import {Row} from '../../ui/Row';
 import {POST_SCREENS} from '../Posts/postTypes';
 
@@ -13,11 +15,17 @@ export function PostLink({conversation}: {conversation: ConversationDetail}) {
     go.push(POST_SCREENS[itemType].detail, {id: itemId, slug: village});
 
   return (
-    <Row
-      icon="bulletin-board"
-      title={itemTitle}
-      subtitle={t(itemState)}
-      onPress={itemState === 'gone' ? undefined : open}
-    />
+    <View style={styles.bar}>
+      <Row
+        icon="bulletin-board"
+        title={itemTitle}
+        subtitle={t(itemState)}
+        onPress={itemState === 'gone' ? undefined : open}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {borderBottomWidth: 1, borderBottomColor: colors.hairline},
+});

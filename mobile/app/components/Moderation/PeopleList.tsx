@@ -1,6 +1,7 @@
 import type {Page} from '@village/contract/api';
 import type {ListedPerson} from '@village/contract/moderation/people';
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {ReadingList} from '../../common/ReadingList';
 import {useFormat} from '../../common/useFormat';
@@ -45,6 +46,7 @@ export function PeopleList({
               accessibilityLabel={`${releaseLabel}, ${displayName}`}
               disabled={disabled}
               onPress={() => onRelease(id)}
+              style={styles.release}
             />
           }
         />
@@ -52,3 +54,7 @@ export function PeopleList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  release: {alignSelf: 'center'},
+});

@@ -13,6 +13,8 @@ import {TEXT_KINDS, type TextKind} from './textKinds';
 export interface TextOptions {
   kind?: TextKind;
   multiline?: boolean;
+  /** With `multiline`, for a page of text. */
+  tall?: boolean;
   /** Counted, never cut: pasted text is not lost. */
   maxLength?: number;
   placeholder?: string;
@@ -38,6 +40,7 @@ export function TextBox({
   optional,
   kind = 'text',
   maxLength = Infinity,
+  tall,
   unit,
   onSubmit,
   onBlur,
@@ -81,7 +84,7 @@ export function TextBox({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={input.multiline && styles.multiline}
+          style={[input.multiline && styles.multiline, tall && styles.tall]}
         />
         {unit ? <Text tone="muted">{unit}</Text> : null}
         {isSecret && (
@@ -104,5 +107,6 @@ const styles = StyleSheet.create({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
+  tall: {height: 360},
   reveal: {marginRight: -space.md},
 });

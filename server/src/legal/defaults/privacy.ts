@@ -19,7 +19,7 @@ export const privacyText = (village: string): Localised => ({
 - Vos conversations : ${SILENT_CONVERSATION_DAYS} jours après leur dernier message.
 - Les signalements : tant que le contenu signalé existe.
 - Les notifications : ${notificationDays} jours. L’identifiant aléatoire de votre appareil et ses abonnements, même sans compte : ${deviceDays} jours après sa dernière utilisation.
-- Une empreinte de votre adresse IP, pour limiter les abus : quelques jours au plus.
+- Une empreinte de votre adresse IP, pour limiter les abus : deux jours au plus.
 # Qui voit quoi
 - Vos annonces sont publiques. Votre téléphone n’y figure que si vous le choisissez. Le numéro de puce d’un animal reste secret, et la position est retirée des photos.
 - Votre nom est visible des personnes avec qui vous échangez ou qui vous bloquent, et de la mairie. Votre e-mail n’est jamais montré aux autres habitants.
@@ -36,7 +36,7 @@ Pour consulter ou corriger vos données, ou vous opposer à leur usage, contacte
 - Your conversations: ${SILENT_CONVERSATION_DAYS} days after their last message.
 - Reports of abuse: as long as the reported content exists.
 - Notifications: ${notificationDays} days. Your device’s random identifier and its subscriptions, even with no account: ${deviceDays} days after its last use.
-- A hash of your IP address, to limit abuse: a few days at most.
+- A hash of your IP address, to limit abuse: two days at most.
 # Who sees what
 - Your posts are public. They show your phone number only if you choose so. A pet’s chip number stays secret, and photos are stripped of their location.
 - Your name is seen by the people you deal with or who block you, and by the town hall. Your e-mail address is never shown to other residents.
