@@ -88,3 +88,21 @@ test('a link to another village is a visit, and guards follow the village', asyn
   await page.goto('/');
   await expect(page).toHaveURL(`/${village.slug}`);
 });
+
+test('the browser’s back button asks before typed text is lost', async ({
+  page,
+  village,
+  open,
+}) => {
+  await open('/about', {as: village.operator});
+  await press(page, 'Edit the page');
+  await field(page, 'Address').fill('1 place de la Mairie');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await expect(page).toHaveURL(/\/console\/village$/);
+  await expect(field(page, 'Address')).toHaveValue('1 place de la Mairie');
+
+  await page.goBack();
+  await press(page, 'Leave');
+  await expect(page).toHaveURL(/\/about$/);
+});

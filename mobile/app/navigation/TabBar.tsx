@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     paddingHorizontal: 2,
     paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
   },
 });
