@@ -22,7 +22,7 @@ test('a secretary sets up the first village from the printed link', async ({
     await field(page, 'Adresse e-mail').fill('mairie@example.org');
     await field(page, 'Mot de passe').fill('trois petits chats');
     await press(page, 'Créer le village');
-    await expect(shown(page, /Collez deux nombres/)).toBeInViewport();
+    await expect(shown(page, /Indiquez la latitude/)).toBeInViewport();
     await shot('setup');
 
     await field(page, 'Position').fill('47,7296 ; 0,5728');
