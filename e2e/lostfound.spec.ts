@@ -1,7 +1,7 @@
 import {aFoundCat, aLostCat} from '../server/test/posts';
-import {newEmail} from './support/api';
 import {choosePhotos, field, press, shown} from './support/app';
 import {expect, test} from './support/fixtures';
+import {signUpWhenAsked} from './support/guest';
 import {say} from './support/moderation';
 import {addReport, card, choose, describePost} from './support/posts';
 import {listening} from './support/push';
@@ -118,11 +118,7 @@ test('a guest who saw it signs up and keeps what they typed', async ({
   await press(page, 'I saw it');
   await field(page, 'Where').fill('Derrière l’église');
   await press(page, 'Send');
-  await press(page, 'Create an account');
-  await field(page, 'Your name').fill('Paul');
-  await field(page, 'E-mail').fill(newEmail());
-  await field(page, 'Password').fill('long enough');
-  await press(page, 'Create my account');
+  await signUpWhenAsked(page, 'Paul');
   await expect(shown(page, /seen once since/)).toBeVisible();
   await expect(shown(page, 'Derrière l’église')).toHaveCount(0);
 

@@ -1,7 +1,7 @@
 import {aLostCat} from '../server/test/posts';
-import {newEmail} from './support/api';
 import {field, goOffline, openTab, press, shown} from './support/app';
 import {expect, test} from './support/fixtures';
+import {signUpWhenAsked} from './support/guest';
 import {pickFromMenu, say} from './support/moderation';
 import {addReport, card, choose} from './support/posts';
 
@@ -18,11 +18,7 @@ test('a guest’s message is kept through signing up', async ({
   await press(page, 'Send a message');
   await expect(shown(page, /Never pay to get something back/)).toBeVisible();
   await say(page, 'Elle dort dans ma grange.');
-  await press(page, 'Create an account');
-  await field(page, 'Your name').fill('Paul');
-  await field(page, 'E-mail').fill(newEmail());
-  await field(page, 'Password').fill('long enough');
-  await press(page, 'Create my account');
+  await signUpWhenAsked(page, 'Paul');
   await expect(page).toHaveURL(/\/messages\/\w+/);
   await expect(shown(page, 'Elle dort dans ma grange.')).toBeVisible();
 
