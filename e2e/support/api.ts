@@ -24,7 +24,7 @@ export interface TestVillage {
 }
 
 interface Call {
-  as?: Person;
+  as?: Session;
   params?: Record<string, string>;
   query?: Record<string, string>;
   body?: unknown;

@@ -1,11 +1,9 @@
 import type {Page} from '@playwright/test';
-import type {Credentials} from '@village/contract/accounts/user';
+import type {Credentials, Session} from '@village/contract/accounts/user';
 import sharp from 'sharp';
 
-import type {Person} from './api';
-
 /** Leaves in the browser what signing in would, before the app starts. */
-export async function signInDevice(page: Page, origin: string, person: Person) {
+export async function signInDevice(page: Page, origin: string, person: Session) {
   const {accessToken, refreshToken, user} = person;
   await page.goto(`${origin}/api/v1/health`);
   await page.evaluate(stored => Object.assign(localStorage, stored) && null, {

@@ -1,0 +1,78 @@
+import type {Listing} from './listing';
+
+export const SHOPS: Listing[] = [
+  {
+    name: 'Tabac-presse Le Balto',
+    category: 'newsagent',
+    description: 'Journaux, timbres, cartes de pêche et photocopies.',
+    address: '10 Grande Rue',
+    phone: '02 61 91 00 11',
+    hours: 'Mo-Sa 07:00-12:30,14:30-19:00; Su 08:00-12:00',
+    dropOffPoint: true,
+  },
+  {
+    name: 'Fleurs de Saison',
+    category: 'florist',
+    description: 'Bouquets, plantes et compositions pour toutes les occasions.',
+    address: '5 place de l’Église',
+    phone: '02 61 91 00 12',
+    hours: 'Tu-Sa 09:30-12:30,14:30-19:00; Su 09:30-12:30',
+  },
+  {
+    name: 'Salon Chloé Coiffure',
+    category: 'hairdresser',
+    description: 'Coupes pour toute la famille, avec ou sans rendez-vous.',
+    address: '17 Grande Rue',
+    phone: '02 61 91 00 13',
+    hours: 'Tu,Th,Fr 09:00-18:30; We 09:00-12:00; Sa 08:30-16:00',
+  },
+  {
+    name: 'Institut Belle Rive',
+    category: 'beauty',
+    description: 'Soins du visage, épilation et massages.',
+    address: '4 rue du Lavoir',
+    phone: '02 61 91 00 14',
+    hours: 'Sur rendez-vous',
+  },
+  {
+    name: 'Quincaillerie Bodin',
+    category: 'hardware',
+    description: 'Outillage, graines, bouteilles de gaz et double de clés.',
+    address: '25 Grande Rue',
+    phone: '02 61 91 00 15',
+    hours: 'Mo-Sa 09:00-12:00,14:00-18:30; PH off',
+  },
+  {
+    name: 'La Malle aux Trouvailles',
+    category: 'antiques',
+    description: 'Meubles, vaisselle et livres anciens. Débarras de greniers.',
+    address: '9 rue des Tanneurs',
+    phone: '02 61 91 00 16',
+    hours: 'Fr-Su 14:00-18:30',
+  },
+  {
+    name: 'Atelier Petit Braquet',
+    category: 'bicycle',
+    description: 'Réparation et location de vélos, électriques compris.',
+    address: '12 avenue de la Gare',
+    phone: '02 61 91 00 17',
+    hours: 'We-Sa 10:00-18:00',
+  },
+  {
+    name: 'Caisse rurale de Valmoulin',
+    category: 'bank',
+    description: 'Distributeur de billets à l’extérieur.',
+    address: '2 place de la Mairie',
+    phone: '02 61 91 00 18',
+    hours: 'Tu-Fr 09:00-12:15,14:00-17:45; Sa 09:00-12:15; PH off',
+  },
+  {
+    name: 'Gîte du Vieux Pressoir',
+    category: 'lodging',
+    description:
+      'Trois chambres d’hôtes et un gîte pour six, à dix minutes à pied du bourg.',
+    address: 'Lieu-dit Le Pressoir',
+    phone: '02 61 91 00 19',
+    website: 'https://example.org/vieux-pressoir',
+  },
+];
