@@ -9,6 +9,8 @@ import {
   type QueryResult,
 } from 'kysely';
 
+import {preparedOnce} from './preparedOnce';
+
 export const PATIENCE_MS = 10_000;
 const PAUSE_MS = 5;
 
@@ -63,7 +65,7 @@ export class SqliteDriver implements Driver {
 
   constructor(private readonly database: Database) {
     database.pragma('busy_timeout = 0');
-    this.plain = new PlainDriver({database});
+    this.plain = new PlainDriver({database: preparedOnce(database)});
   }
 
   init(): Promise<void> {

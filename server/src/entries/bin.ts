@@ -1,3 +1,4 @@
+import type {Instant} from '@village/contract/api';
 import {RESTORE_DAYS, type Entry} from '@village/contract/directory/entry';
 import {DAY_MS} from '@village/contract/time/days';
 
@@ -14,6 +15,9 @@ import {ensureRoomFor, requireEntry} from './store';
 
 /** Entries deleted before this instant are past restoring. */
 export const restorableSince = () => now(-RESTORE_DAYS * DAY_MS);
+
+export const restorableUntil = (deletedAt: Instant): Instant =>
+  new Date(Date.parse(deletedAt) + RESTORE_DAYS * DAY_MS).toISOString();
 
 export async function deleteEntry(
   trx: Trx,

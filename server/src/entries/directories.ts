@@ -7,15 +7,30 @@ import type {Db} from '../db/tables';
 import type {VillageRecord} from '../villages/lookup';
 import {toEntry} from './rows';
 import {listedEntries} from './store';
+import type {EntryRow} from './tables';
 
-const MAX_ENTRIES_KEPT = 20_000;
+const MAX_ENTRIES_KEPT = 12_000;
+
+interface Directory {
+  revision: number;
+  rows: EntryRow[];
+  entries: Entry[];
+}
+
+function areSame(rows: EntryRow[], others: EntryRow[]): boolean {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof EntryRow)[];
+  return (
+    rows.length === others.length &&
+    rows.every((row, at) =>
+      columns.every(column => row[column] === others[at]?.[column]),
+    )
+  );
+}
 
 /** Keeps recently read directories by revision, and with them their search indexes. */
 export class Directories {
-  private readonly kept = new LRUCache<
-    string,
-    {revision: number; entries: Entry[]}
-  >({
+  private readonly loading = new WeakMap<VillageRecord, Promise<Entry[]>>();
+  private readonly kept = new LRUCache<string, Directory>({
     maxSize: MAX_ENTRIES_KEPT,
     sizeCalculation: ({entries}) => entries.length + 1,
   });
@@ -40,15 +55,31 @@ export class Directories {
       .map(({item}) => item);
   }
 
-  private async entriesOf({slug, revision}: VillageRecord): Promise<Entry[]> {
-    const kept = this.kept.get(slug);
-    if (kept?.revision === revision) {
+  private entriesOf(village: VillageRecord): Entry[] | Promise<Entry[]> {
+    const kept = this.kept.get(village.slug);
+    if (kept?.revision === village.revision) {
       return kept.entries;
     }
-    const entries = (
-      await listedEntries(this.db, slug).selectAll().orderBy('id').execute()
-    ).map(toEntry);
-    this.kept.set(slug, {revision, entries});
-    return entries;
+    // Different searches that arrive after a write share one query and one index.
+    const loading =
+      this.loading.get(village) ??
+      this.load(village).finally(() => this.loading.delete(village));
+    this.loading.set(village, loading);
+    return loading;
+  }
+
+  private async load({slug, revision}: VillageRecord): Promise<Entry[]> {
+    const rows = await listedEntries(this.db, slug)
+      .selectAll()
+      .orderBy('id')
+      .execute();
+    // Most writes are not to the directory. Its order and index last as long as its array.
+    const kept = this.kept.get(slug);
+    const directory =
+      kept && areSame(rows, kept.rows)
+        ? {...kept, revision}
+        : {revision, rows, entries: rows.map(toEntry)};
+    this.kept.set(slug, directory);
+    return directory.entries;
   }
 }

@@ -12,7 +12,12 @@ import {writeVillage} from '../db/write';
 import type {Api} from '../http/api';
 import {notFound} from '../http/refusals';
 import {excludedIds} from '../network/excluded';
-import {deleteEntry, restorableSince, restoreEntry} from './bin';
+import {
+  deleteEntry,
+  restorableSince,
+  restorableUntil,
+  restoreEntry,
+} from './bin';
 import {Directories} from './directories';
 import {createEntry, editEntry} from './editing';
 import {toEntry} from './rows';
@@ -64,8 +69,9 @@ export function entryRoutes(api: Api, {db}: Context): void {
     {
       summary: 'Lists every entry, with those inactive or still restorable',
       access: 'operator',
+      sharedBy: 'admitted',
     },
-    async ({village}) => {
+    async ({village, staleAt}) => {
       const rows = await db
         .selectFrom('entries')
         .selectAll()
@@ -75,6 +81,9 @@ export function entryRoutes(api: Api, {db}: Context): void {
         )
         .orderBy('id')
         .execute();
+      rows.forEach(({deletedAt}) =>
+        staleAt(deletedAt && restorableUntil(deletedAt)),
+      );
       const managed = rows.map(({deletedAt, ...row}) => ({
         ...toEntry({...row, deletedAt}),
         logoUrl: deletedAt ? null : row.logoUrl,

@@ -97,3 +97,24 @@ test('OpenAPI describes every route from its schemas', async () => {
     ];
   expect(schema.required.sort()).toEqual(['category', 'kind', 'name']);
 });
+
+test('a reply kept for operators is refused to anyone else, and follows writes', async () => {
+  const village = await site.village();
+  const {id} = await village.entry({active: false});
+  const resident = await village.resident();
+  expect(await village.operator.items('managed-entries')).toHaveLength(1);
+  expect((await resident.get('managed-entries')).status).toBe(403);
+  await village.operator.patch(`entries/${id}`, {name: 'Le Fournil'});
+  expect(await village.operator.items('managed-entries')).toMatchObject([
+    {name: 'Le Fournil'},
+  ]);
+});
+
+test('a sheet printed for one address of the site is not given at another', async () => {
+  const {guest} = await site.village();
+  const printAt = async host =>
+    (await guest.get('app-sheet.pdf', {host})).headers.etag;
+  const first = await printAt('valmoulin.example.org');
+  expect(await printAt('valmoulin.example.org')).toBe(first);
+  expect(await printAt('other.example.org')).not.toBe(first);
+});

@@ -8,7 +8,7 @@ import type {VillageRecord} from '../villages/lookup';
 import {unknownVillage} from '../villages/store';
 import {unreadable} from './failures';
 import {validated} from './refusals';
-import {makeReady, sendReady} from './replies';
+import {bodyFor, toFile} from './replies';
 import {Freshness, ReplyCache} from './replyCache';
 import type {
   Access,
@@ -92,17 +92,15 @@ export class Api {
         reply,
       });
 
-    const isShared =
+    const share = (key: string, of: VillageRecord) =>
+      this.cache.get(key, of, async freshness => toFile(await run(freshness)));
+
+    const isPublic =
       route.sharedBy === 'everyone' ||
       (route.sharedBy === 'guests' && !request.headers.authorization);
-    if (village && isShared) {
-      const make = async (freshness: Freshness) =>
-        makeReady(await run(freshness), 'public');
-      return sendReady(
-        request,
-        reply,
-        await this.cache.get(request.url, village, make),
-      );
+    if (village && isPublic) {
+      const file = await share(request.url, village);
+      return bodyFor(request, reply, file, 'public');
     }
 
     await this.context.secret.refresh();
@@ -113,20 +111,21 @@ export class Api {
     admit(route.access, caller);
     this.limitWrites(request, caller);
     reply.code(route.status);
-    const result = await run(new Freshness(), caller);
+    const result =
+      village && route.sharedBy === 'admitted'
+        ? await share(
+            `${request.protocol} ${request.host} ${request.url}`,
+            village,
+          )
+        : await run(new Freshness(), caller);
     if (reply.sent) {
       return reply;
     }
-    return result === undefined
-      ? reply.code(204).send()
-      : sendReady(
-          request,
-          reply,
-          await makeReady(
-            result,
-            caller || request.method !== 'GET' ? 'private' : 'public',
-          ),
-        );
+    if (result === undefined) {
+      return reply.code(204).send();
+    }
+    const audience = caller || request.method !== 'GET' ? 'private' : 'public';
+    return bodyFor(request, reply, toFile(result), audience);
   }
 
   private villageCall(

@@ -6,15 +6,35 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 
 const WORTH_COMPRESSING = 1024;
 const JSON_TYPE = 'application/json; charset=utf-8';
+const CACHE_CONTROL = {
+  public: 'public, no-cache',
+  private: 'private, no-cache',
+};
 
-/** A reply that is not JSON: a photo, a calendar, a PDF, a spreadsheet. */
+export type Audience = keyof typeof CACHE_CONTROL;
+
+/** A reply as bytes, to be sent any number of times: a photo, a calendar, a PDF, some JSON. */
 export class FileReply {
+  /** Of the content, so that a change elsewhere in the village costs a phone no download. */
+  readonly etag: string;
+  readonly compresses: boolean;
+  private zipping?: Promise<Buffer>;
+
   constructor(
     readonly type: string,
     readonly bytes: Buffer,
     /** Added to the usual headers, or in their place. */
     readonly headers: Record<string, string> = {},
-  ) {}
+  ) {
+    this.etag = `W/"${createHash('sha1').update(bytes).digest('base64url')}"`;
+    this.compresses =
+      bytes.length > WORTH_COMPRESSING && /^text\/|json/.test(type);
+  }
+
+  /** Made on first need: most requests that ask again end in a 304. */
+  gzipped(): Promise<Buffer> {
+    return (this.zipping ??= promisify(gzip)(this.bytes));
+  }
 }
 
 /** The header that names a file. Anything but plain letters and digits becomes a hyphen. */
@@ -27,56 +47,41 @@ export function fileName(
   };
 }
 
-/** A reply's bytes and headers, ready to be sent any number of times. */
-export interface ReadyReply {
-  etag: string;
-  headers: Record<string, string>;
-  plain: Buffer;
-  gzipped?: Buffer;
+/** A handler's result as bytes: JSON, unless it is a file already. */
+export function toFile(result: unknown): FileReply {
+  return result instanceof FileReply
+    ? result
+    : new FileReply(JSON_TYPE, Buffer.from(JSON.stringify(result)));
 }
 
-export async function makeReady(
-  result: unknown,
-  audience: 'public' | 'private',
-): Promise<ReadyReply> {
-  const {type, bytes, headers} =
-    result instanceof FileReply
-      ? result
-      : new FileReply(JSON_TYPE, Buffer.from(JSON.stringify(result)));
-  // Of the content, so that a change elsewhere in the village costs a phone no download.
-  const etag = `W/"${createHash('sha1').update(bytes).digest('base64url')}"`;
-  const compresses =
-    bytes.length > WORTH_COMPRESSING && /^text\/|json/.test(type);
-  return {
-    etag,
-    plain: bytes,
-    gzipped: compresses ? await promisify(gzip)(bytes) : undefined,
-    headers: {
-      'content-type': type,
-      'cache-control': `${audience}, no-cache`,
-      'x-content-type-options': 'nosniff',
-      vary: 'accept-encoding, authorization',
-      etag,
-      ...headers,
-    },
-  };
-}
-
-export function sendReady(
+/**
+ * Sets the reply's status and headers, and gives the body for the handler to
+ * return. Returning the reply instead makes Fastify watch each one to its end.
+ */
+export function bodyFor(
   request: FastifyRequest,
   reply: FastifyReply,
-  ready: ReadyReply,
-): FastifyReply {
-  reply.headers(ready.headers);
+  file: FileReply,
+  audience: Audience,
+): Buffer | Promise<Buffer> | undefined {
+  reply
+    .header('content-type', file.type)
+    .header('cache-control', CACHE_CONTROL[audience])
+    .header('x-content-type-options', 'nosniff')
+    .header('vary', 'accept-encoding, authorization')
+    .header('etag', file.etag)
+    .headers(file.headers);
   if (
     reply.statusCode === 200 &&
     request.method === 'GET' &&
-    request.headers['if-none-match']?.includes(ready.etag)
+    request.headers['if-none-match']?.includes(file.etag)
   ) {
-    return reply.code(304).send();
+    reply.code(304);
+    return undefined;
   }
-  if (ready.gzipped && request.headers['accept-encoding']?.includes('gzip')) {
-    return reply.header('content-encoding', 'gzip').send(ready.gzipped);
+  if (file.compresses && request.headers['accept-encoding']?.includes('gzip')) {
+    reply.header('content-encoding', 'gzip');
+    return file.gzipped();
   }
-  return reply.send(ready.plain);
+  return file.bytes;
 }

@@ -4,9 +4,10 @@ import {shiftDay} from '@village/contract/time/days';
 import {LRUCache} from 'lru-cache';
 
 import type {VillageLookup, VillageRecord} from '../villages/lookup';
-import type {ReadyReply} from './replies';
+import type {FileReply} from './replies';
 
-const MAX_BYTES = 32 * 1024 * 1024;
+/** Before compression. The compressed copies add a fraction of it. */
+const MAX_BYTES = 24 * 1024 * 1024;
 const BYTES_PER_RECORD = 1024;
 
 /** What a reply was made from: the revisions it read, and the time at which it stops being true. */
@@ -50,22 +51,19 @@ export class Freshness {
 }
 
 interface Cached {
-  ready: ReadyReply;
+  file: FileReply;
   freshness: Freshness;
 }
 
-type Make = (freshness: Freshness) => Promise<ReadyReply>;
+type Make = (freshness: Freshness) => Promise<FileReply>;
 
-/** Replies that are the same for everyone, kept as bytes for as long as they are true. */
+/** Replies that are the same for all their readers, kept as bytes for as long as they are true. */
 export class ReplyCache {
   private readonly making = new Map<string, Promise<Cached>>();
   private readonly cached = new LRUCache<string, Cached>({
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ready}, key) =>
-      BYTES_PER_RECORD +
-      key.length +
-      ready.plain.length +
-      (ready.gzipped?.length ?? 0),
+    sizeCalculation: ({file}, key) =>
+      BYTES_PER_RECORD + key.length + file.bytes.length,
   });
 
   constructor(private readonly villages: VillageLookup) {}
@@ -74,24 +72,28 @@ export class ReplyCache {
     key: string,
     village: VillageRecord,
     make: Make,
-  ): Promise<ReadyReply> {
+  ): Promise<FileReply> {
     const kept = this.cached.get(key);
     if (kept && (await this.holds(kept, village))) {
-      return kept.ready;
+      return kept.file;
     }
     // A crowd that arrives after a write shares one query.
     const shared = await this.making.get(key)?.catch(() => undefined);
     if (shared && (await this.holds(shared, village))) {
-      return shared.ready;
+      return shared.file;
     }
     const freshness = new Freshness();
     freshness.dependOn(village);
-    const making = make(freshness).then(ready => ({ready, freshness}));
+    const making = make(freshness).then(file => ({
+      // The same bytes again are compressed already.
+      file: file.etag === kept?.file.etag ? kept.file : file,
+      freshness,
+    }));
     this.making.set(key, making);
     try {
       const made = await making;
       this.cached.set(key, made);
-      return made.ready;
+      return made.file;
     } finally {
       this.making.delete(key);
     }

@@ -20,8 +20,11 @@ import type {FileReply} from './replies';
  */
 export type Access = 'anyone' | 'user' | 'publisher' | 'operator';
 
-/** Who gets the same cached bytes. A reply shared by `everyone` never learns its caller. */
-export type Sharing = 'everyone' | 'guests';
+/**
+ * Who gets the same cached bytes. `admitted` is whoever passes the route's
+ * `access` at one address of the site. Only a `guests` route learns its caller.
+ */
+export type Sharing = 'everyone' | 'guests' | 'admitted';
 
 type SchemaFor<Key extends string, Value> = Value extends undefined
   ? {[_ in Key]?: undefined}
@@ -34,7 +37,7 @@ export type Rule<
 > = {
   summary: string;
   access: Who;
-  /** For a village's public reads. */
+  /** For a village's reads. */
   sharedBy?: Shared;
   /** 201 for a POST and 200 otherwise, unless set; 204 when the handler returns nothing. */
   status?: number;
@@ -73,7 +76,11 @@ export type Call<
 } & (Name extends `${string} /villages/:slug${string}`
   ? VillageCall
   : unknown) &
-  (Shared extends 'everyone' ? unknown : PersonalCall<Who>);
+  (Shared extends 'everyone'
+    ? unknown
+    : Shared extends 'admitted'
+      ? Pick<PersonalCall<Who>, 'request'>
+      : PersonalCall<Who>);
 
 export type Result<Name extends RouteName> =
   ReplyOf<Name> extends Uint8Array ? FileReply : ReplyOf<Name>;

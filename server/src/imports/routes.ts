@@ -85,7 +85,7 @@ export function importRoutes(api: Api, {db}: Context): void {
 
   api.route(
     'GET /villages/:slug/export',
-    {summary: 'The directory as CSV', access: 'operator'},
+    {summary: 'The directory as CSV', access: 'operator', sharedBy: 'admitted'},
     async ({village}) => ({
       fileName: `annuaire-${village.slug}.csv`,
       csv: await exportDirectory(db, village.slug),

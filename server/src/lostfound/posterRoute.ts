@@ -14,12 +14,17 @@ import {reportKey} from './rows';
 export function posterRoute(api: Api, {db, settings}: Context): void {
   api.route(
     'GET /villages/:slug/lostfound/:id/poster',
-    {summary: 'Prints a current report as an A4 poster', access: 'anyone'},
-    async ({village, params, request}) => {
+    {
+      summary: 'Prints a current report as an A4 poster',
+      access: 'anyone',
+      sharedBy: 'admitted',
+    },
+    async ({village, params, request, staleAt}) => {
       const report = await findPost<ReportRow>(db, reportKey(params));
       if (!report || !isCurrent(report)) {
         throw notFound();
       }
+      staleAt(report.expiresAt);
       const photo = await db
         .selectFrom('photos')
         .select('image')

@@ -45,6 +45,7 @@ export function networkRoutes(api: Api, {db, settings}: Context): void {
     {
       summary: 'Prints the sheet whose QR code opens this village',
       access: 'anyone',
+      sharedBy: 'admitted',
     },
     ({village, request}) =>
       printAppSheet(village, `${originOf(settings, request)}/${village.slug}`),

@@ -1,48 +1,51 @@
 import type {Page} from '@village/contract/api';
-import type {Post} from '@village/contract/posts/post';
-import {indexPosts} from '@village/contract/posts/search';
+import type {Post, PostType} from '@village/contract/posts/post';
 
 import type {Context} from '../context';
-import {mapPage, pageOf, wholePage} from '../db/paging';
+import {mapPage, pageOf} from '../db/paging';
+import type {Db} from '../db/tables';
 import type {VillageCall} from '../http/route';
 import {excludedIds} from '../network/excluded';
+import type {VillageRecord} from '../villages/lookup';
 import type {PostFilter, PostKind} from './kind';
 import {presentPost} from './present';
 import {currentPosts} from './store';
-import type {PostRow} from './tables';
 
-const MOST_RESULTS = 100;
-
-/** A page of a public list, newest first; with `q`, the best results in one page. */
-export async function listPosts(
-  {db, secret}: Context,
-  postKind: PostKind,
-  {village, villagesIn, staleAt}: VillageCall,
-  {scope, kind, category, q, cursor}: PostFilter = {},
-  size?: number,
-): Promise<Page<Post>> {
-  const slugs = (await villagesIn(scope)).map(({slug}) => slug);
-  let query = currentPosts(db, postKind.type, slugs)
+/** The posts of these villages that the first of them shows. */
+export function listedPosts(
+  db: Db,
+  type: PostType,
+  villages: VillageRecord[],
+  {kind, category}: PostFilter,
+) {
+  const slugs = villages.map(({slug}) => slug);
+  let query = currentPosts(db, type, slugs)
     .selectAll()
-    .where('id', 'not in', excludedIds(db, village.slug));
+    .where('id', 'not in', excludedIds(db, slugs[0]!));
   if (kind) {
     query = query.where('kind', '=', kind);
   }
   if (category) {
     query = query.where('category', '=', category);
   }
+  return query;
+}
 
-  const present = (row: PostRow) => presentPost(secret, postKind, row);
-  const search = async (words: string) => {
-    const rows = await query.orderBy('createdAt', 'desc').execute();
-    return indexPosts(rows.map(present))(words).slice(0, MOST_RESULTS);
-  };
-  const page = q
-    ? wholePage(await search(q))
-    : mapPage(
-        await pageOf(query, {by: 'createdAt', direction: 'desc', cursor, size}),
-        present,
-      );
-  page.items.forEach(post => staleAt(post.expiresAt));
-  return page;
+/** A page of a public list, newest first. */
+export async function listPosts(
+  {db, secret}: Context,
+  postKind: PostKind,
+  {villagesIn, staleAt}: VillageCall,
+  filter: PostFilter = {},
+  size?: number,
+): Promise<Page<Post>> {
+  const villages = await villagesIn(filter.scope);
+  const page = await pageOf(listedPosts(db, postKind.type, villages, filter), {
+    by: 'createdAt',
+    direction: 'desc',
+    cursor: filter.cursor,
+    size,
+  });
+  page.items.forEach(row => staleAt(row.expiresAt));
+  return mapPage(page, row => presentPost(secret, postKind, row));
 }

@@ -10,6 +10,7 @@ import type {PostKind, Writing} from './kind';
 import {listPosts} from './listing';
 import {presentPost} from './present';
 import {removePost} from './removal';
+import {createPostSearch} from './search';
 import {changeStatus, renewPost} from './status';
 import {mustOwn, requireOwnPost, requireVisiblePost} from './store';
 import type {PostRow} from './tables';
@@ -18,6 +19,7 @@ export function postRoutes(api: Api, context: Context, kind: PostKind): void {
   const {db, secret} = context;
   const {type, noun, schemas} = kind;
   const path = collectionOf(type);
+  const search = createPostSearch(context, kind);
   const keyOf = ({slug, id}: {slug: string; id: string}) => ({
     type,
     village: slug,
@@ -45,7 +47,10 @@ export function postRoutes(api: Api, context: Context, kind: PostKind): void {
       query: schemas.query,
     },
     // Each kind lists its own type of post, which the two routes' union cannot say.
-    call => listPosts(context, kind, call, call.query) as Promise<never>,
+    call =>
+      (call.query.q
+        ? search(call, call.query)
+        : listPosts(context, kind, call, call.query)) as Promise<never>,
   );
 
   api.route(

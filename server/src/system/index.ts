@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 
 import {purgeThrottles} from '../db/throttle';
 import type {Feature} from '../feature';
+import {toFile, type FileReply} from '../http/replies';
 import {describeApi} from './openapi';
 
 export const system: Feature = {
@@ -19,11 +20,11 @@ export const system: Feature = {
       },
     );
 
-    let description: object | undefined;
+    let description: FileReply | undefined;
     api.route(
       'GET /openapi.json',
       {summary: 'Describes this API', access: 'anyone'},
-      async () => (description ??= describeApi(api.declared)),
+      async () => (description ??= toFile(describeApi(api.declared))),
     );
   },
   jobs: [

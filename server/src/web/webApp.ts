@@ -6,13 +6,13 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 
 import type {Context} from '../context';
 import {notFound} from '../http/refusals';
-import {FileReply, makeReady, sendReady} from '../http/replies';
+import {FileReply, bodyFor} from '../http/replies';
 import type {Settings} from '../settings';
 import {requireVillage} from '../villages/store';
 import {headOf, manifestOf} from './head';
 import {describePath} from './previews';
 
-/** The site's address as this visitor reaches it. Never for an e-mail or a shared reply. */
+/** The site's address as this visitor reaches it. Never for an e-mail or a public shared reply. */
 export function originOf(
   {publicUrl}: Settings,
   request: FastifyRequest,
@@ -91,10 +91,6 @@ export async function serveWebApp(
       html,
       pageHeaders(settings),
     );
-    return sendReady(
-      request,
-      reply.code(200),
-      await makeReady(file, 'private'),
-    );
+    return bodyFor(request, reply.code(200), file, 'private');
   });
 }
