@@ -25,7 +25,10 @@ export function addAd(
   });
 }
 
-export async function describePost(page: Page, {title, description}) {
+export async function describePost(
+  page: Page,
+  {title, description}: Record<'title' | 'description', string>,
+) {
   await field(page, 'Title').fill(title);
   await field(page, 'Description').fill(description);
 }
