@@ -94,6 +94,46 @@ test('an account’s topics come to its next device', async ({
   await expect(topic(tablet, 'Lost/Found')).not.toBeChecked();
 });
 
+test('a follower gets a club’s news from its publisher, and a tap opens it', async ({
+  page,
+  api,
+  village,
+  open,
+  openAs,
+}) => {
+  const club = await api.addEntry(village, {
+    kind: 'association',
+    name: 'Judo Club',
+    category: 'Sport',
+  });
+  const president = await api.signUp('Paul');
+  const params = {slug: village.slug};
+  const {id} = await api.call('POST /villages/:slug/publisher-requests', {
+    as: president,
+    params,
+    body: {entryId: club.id, message: 'Je préside le club.'},
+  });
+  await api.call('PATCH /villages/:slug/publisher-requests/:id', {
+    as: village.operator,
+    params: {...params, id},
+    body: {status: 'approved'},
+  });
+  await Promise.all([listening(page), open(`/directory/${club.id}`)]);
+  await changingTopics(page, () => press(page, 'Follow'));
+
+  const desk = await openAs(president, '/announcement-form?entryId=' + club.id);
+  await field(desk, 'Title').fill('Cours annulé');
+  await field(desk, 'Text').fill('Pas de judo ce mercredi.');
+  await desk.getByRole('switch').click();
+  await press(desk, 'Publish');
+
+  await toastOf(page, 'Cours annulé').getByRole('button').click();
+  await expect(page).toHaveURL(/\/announcements\/\w+$/);
+  await expect(shown(page, 'Pas de judo ce mercredi.')).toBeVisible();
+  await press(page, 'Back');
+  await expect(page.getByRole('button', {name: 'Following'})).toBeVisible();
+});
+
 test.describe('in French', () => {
   test.use({locale: 'fr-FR'});
 

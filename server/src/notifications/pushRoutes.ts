@@ -14,11 +14,13 @@ import {readTopic, type Topic} from '@village/contract/notifications/topics';
 import type {Context} from '../context';
 import {wholePage} from '../db/paging';
 import type {Db, Trx} from '../db/tables';
+import {now} from '../db/values';
 import {transact} from '../db/write';
 import {findEntry} from '../entries/store';
 import {features} from '../features';
 import type {Api} from '../http/api';
 import {found, invalid} from '../http/refusals';
+import {findPublication} from '../publications/store';
 import type {VillageRecord} from '../villages/lookup';
 import {toNotification} from './deliveries';
 import {deviceCount} from './followers';
@@ -59,17 +61,27 @@ async function checkTarget(
   }
 }
 
+/** A push about an event is of use until the event is over. */
+async function endOf(db: Db, village: string, target: Target | null) {
+  const {type, id} = readTarget(target ?? `village:${village}`);
+  return type === 'event'
+    ? (await findPublication(db, {type, village, id}))?.overAt
+    : undefined;
+}
+
 async function sendPush(
   trx: Trx,
   village: string,
   {topic, title, body, target = null, requestId}: NewPush,
 ): Promise<SentPush> {
+  const end = await endOf(trx, village, target);
   // With no author: the push is the village's, and its sender's phone shows that it left.
   await notifyTopics(trx, [topic], {
     village,
     title,
     body,
     target,
+    usefulUntil: end && end > now() ? end : undefined,
     once: requestId && `push ${village} ${requestId}`,
     composed: true,
   });

@@ -67,6 +67,14 @@ test('a push can be withdrawn, by its own village only', async () => {
   expect([await phone.received(), await phone.listed()]).toEqual([[], []]);
 });
 
+const anEvent = () => ({
+  title: 'Fair',
+  description: 'On the square.',
+  place: 'Square',
+  startAt: now(DAY_MS),
+  endAt: now(2 * DAY_MS),
+});
+
 const day = plusMs => now(plusMs).slice(0, 10);
 
 test.each([
@@ -74,6 +82,12 @@ test.each([
     'entry',
     'entries',
     () => ({kind: 'merchant', name: 'Tabac', category: 'Boulangerie'}),
+  ],
+  ['event', 'events', () => anEvent()],
+  [
+    'announcement',
+    'announcements',
+    () => ({title: 'Roadworks', body: 'All of next week.'}),
   ],
   ['lostfound', 'lostfound', () => aLostCat()],
   [
@@ -112,3 +126,14 @@ test.each([
     expect((await v.operator.post('pushes', push)).status).toBe(422);
   },
 );
+
+test('a push about an event alerts nobody once the event is over', async () => {
+  const v = await site.village();
+  const phone = await listen(v.guest, [`${v.slug}:alerts`]);
+  const {id} = await v.operator.create('events', anEvent());
+  await v.operator.create('pushes', aPush(v, {target: `event:${id}`}));
+  site.travel(3 * DAY_MS);
+
+  expect(await phone.received()).toEqual([]);
+  expect(await phone.listed()).toHaveLength(1);
+});
