@@ -1,5 +1,6 @@
 import type {Session} from '@village/contract/accounts/user';
 import type {BodyOf, ParamsOf, ReplyOf, RouteName} from '@village/contract/api';
+import sharp from 'sharp';
 
 import type {TestApi} from '../e2e/support/api';
 
@@ -23,5 +24,19 @@ export class Actor {
       params: {slug: this.slug, ...params},
       body,
     });
+  }
+
+  /** Uploads an SVG drawing as a photo, and gives its address. */
+  async upload(drawing: string): Promise<string> {
+    const jpeg = await sharp(Buffer.from(drawing))
+      .jpeg({quality: 92})
+      .toBuffer();
+    const form = new FormData();
+    form.set(
+      'file',
+      new Blob([new Uint8Array(jpeg)], {type: 'image/jpeg'}),
+      'photo.jpg',
+    );
+    return (await this.call('POST /villages/:slug/photos', form)).url;
   }
 }

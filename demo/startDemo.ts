@@ -5,6 +5,7 @@ import {startServer, type Server} from '../e2e/support/server';
 import {Stage} from './Stage';
 import {addAccounts} from './fill/accounts';
 import {addAnnouncements, addEvents} from './fill/agenda';
+import {addAbuseReports, addConversations} from './fill/exchanges';
 import {addDeals} from './fill/deals';
 import {addEntries, addRequests} from './fill/directory';
 import {addAds, addReports} from './fill/noticeboard';
@@ -29,6 +30,8 @@ const STEPS = [
   addPolls,
   addReports,
   addAds,
+  addConversations,
+  addAbuseReports,
   addEvents,
   addAnnouncements,
 ];

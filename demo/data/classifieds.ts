@@ -1,11 +1,13 @@
 import type {AdCategory} from '@village/contract/classifieds/categories';
 import type {ClassifiedInput} from '@village/contract/classifieds/classified';
 
+import {armchair, bicycle, firewood} from '../drawings/objects';
 import type {PersonId} from './people';
 
 interface DemoAd extends ClassifiedInput {
   by: PersonId;
   category: AdCategory;
+  drawing?: string;
 }
 
 export const DUBIOUS_AD = 'Téléphone neuf à prix cassé';
@@ -38,6 +40,7 @@ export const ADS: DemoAd[] = [
     by: 'bernard',
     category: 'garden',
     title: 'Bois de chauffage',
+    drawing: firewood,
     description:
       'Chêne sec en bûches de 50 cm. Prix au stère, livré dans la commune.',
     priceCents: 7500,
@@ -56,6 +59,7 @@ export const ADS: DemoAd[] = [
     by: 'camille',
     category: 'home',
     title: 'Fauteuil en velours vert',
+    drawing: armchair,
     description:
       'Très confortable, pieds en hêtre. Je peux aider à le charger.',
     priceCents: 6000,
@@ -64,6 +68,7 @@ export const ADS: DemoAd[] = [
     by: 'karim',
     category: 'leisure',
     title: 'Vélo de ville',
+    drawing: bicycle,
     description:
       'Six vitesses, pneus neufs, révisé le mois dernier. Vendu avec son panier.',
     priceCents: 8500,

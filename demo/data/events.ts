@@ -3,6 +3,8 @@ import type {
   EventInput,
 } from '@village/contract/events/event';
 
+import {lottoBalls} from '../drawings/objects';
+import {millVillage} from '../drawings/scenes';
 import type {Weekday} from './listing';
 import type {Slug} from './villages';
 
@@ -21,6 +23,7 @@ interface DemoEvent extends Pick<
   category: keyof typeof EVENT_CATEGORIES;
   when: When;
   village?: Slug;
+  drawing?: string;
   /** Its organiser, if not the town hall. */
   entry?: string;
 }
@@ -37,6 +40,7 @@ export const EVENTS: DemoEvent[] = [
   },
   {
     title: 'Loto de l’école',
+    drawing: lottoBalls,
     category: 'festivity',
     entry: 'Les Parents des Deux-Rives',
     place: 'Salle des fêtes',
@@ -63,6 +67,7 @@ export const EVENTS: DemoEvent[] = [
   },
   {
     title: 'Portes ouvertes au moulin',
+    drawing: millVillage,
     category: 'culture',
     entry: 'Les Amis du Moulin',
     place: '1 chemin du Moulin',

@@ -5,12 +5,15 @@ import {
 import type {SightingInput} from '@village/contract/lostfound/sighting';
 
 import {dayIn, instantIn} from '../../e2e/support/days';
+import {beagle, catAtHome, catInBarn, rabbit} from '../drawings/animals';
+import {keys, teddy} from '../drawings/objects';
 import type {PersonId} from './people';
 import type {Slug} from './villages';
 
 interface DemoReport extends LostFoundInput {
   by: PersonId;
   village?: Slug;
+  drawing?: string;
   /** The name of the drop-off point that holds it. */
   keptAt?: string;
   sightings?: (SightingInput & {by: PersonId})[];
@@ -38,6 +41,7 @@ export const REPORTS: DemoReport[] = [
     kind: 'found',
     category: 'object',
     title: 'Doudou ours brun',
+    drawing: teddy,
     description:
       'Un petit ours en peluche avec un nœud bleu, trouvé sur un banc.',
     place: 'Devant l’école',
@@ -50,6 +54,7 @@ export const REPORTS: DemoReport[] = [
     kind: 'lost',
     category: 'animal',
     title: 'Lapin blanc échappé',
+    drawing: rabbit,
     description:
       'Flocon, lapin nain tout blanc, a quitté son enclos. Il vient quand on secoue sa boîte de graines.',
     place: 'Rue Haute',
@@ -60,6 +65,7 @@ export const REPORTS: DemoReport[] = [
     kind: 'lost',
     category: 'animal',
     title: 'Beagle fugueur',
+    drawing: beagle,
     description:
       'Pirate, beagle tricolore de 4 ans, porte un collier rouge. Très gentil, et très gourmand.',
     place: 'Bois de la Croix-Verte',
@@ -72,6 +78,7 @@ export const REPORTS: DemoReport[] = [
     kind: 'found',
     category: 'object',
     title: 'Trois clés',
+    drawing: keys,
     description:
       'Un trousseau de trois clés avec un porte-clés vert, ramassé près des buts.',
     place: 'Stade des Peupliers',
@@ -83,6 +90,7 @@ export const REPORTS: DemoReport[] = [
     kind: 'lost',
     category: 'animal',
     title: LOST_CAT,
+    drawing: catAtHome,
     description:
       'Craintive, bout de la queue blanc. Elle répond au nom de Noisette.',
     place: 'Près du lavoir',
@@ -103,6 +111,7 @@ export const REPORTS: DemoReport[] = [
     kind: 'found',
     category: 'animal',
     title: FOUND_CAT,
+    drawing: catInBarn,
     description:
       'Chat tigré assez craintif, avec le bout de la queue blanc. Il dort dans le foin et mange bien.',
     place: 'Ferme du Gué',

@@ -4,6 +4,8 @@ import type {
   VillageProfile,
 } from '@village/contract/villages/village';
 
+import {millVillage} from '../drawings/scenes';
+
 interface DemoVillage {
   place: Omit<NewVillage, 'slug'>;
   /** The e-mail address of its operator's account. */
@@ -87,6 +89,8 @@ export type Slug = keyof typeof VILLAGES;
 export const SLUGS = Object.keys(VILLAGES) as Slug[];
 
 export const HOME = 'valmoulin' satisfies Slug;
+
+export const HOME_DRAWING = millVillage;
 
 export const LINKED: Slug[] = ['pont-des-saules', 'sainte-orme'];
 

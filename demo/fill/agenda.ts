@@ -15,12 +15,13 @@ function datesOf(clock: Clock, {week, day, from, to}: When) {
 
 export async function addEvents(stage: Stage) {
   const {clock} = await stage.townHall().call('GET /villages/:slug');
-  for (const {village, entry, when, ...fields} of EVENTS) {
-    await stage.townHall(village).call('POST /villages/:slug/events', {
+  for (const {village, entry, when, drawing, ...fields} of EVENTS) {
+    const townHall = stage.townHall(village);
+    await townHall.call('POST /villages/:slug/events', {
       ...fields,
       ...datesOf(clock, when),
       entryId: entry ? stage.idOf(entry) : null,
-      imageUrl: null,
+      imageUrl: drawing ? await townHall.upload(drawing) : null,
     });
   }
 }

@@ -2,6 +2,7 @@ import type {Server} from '../../e2e/support/server';
 import type {Stage} from '../Stage';
 import {
   HOME,
+  HOME_DRAWING,
   INVITING,
   LINKED,
   OUTSIDE,
@@ -34,6 +35,9 @@ export async function describeVillages(stage: Stage) {
       .townHall(slug)
       .call('PATCH /villages/:slug', VILLAGES[slug].profile);
   }
+  const townHall = stage.townHall();
+  const pictureUrl = await townHall.upload(HOME_DRAWING);
+  await townHall.call('PATCH /villages/:slug', {pictureUrl});
 }
 
 export async function linkVillages(stage: Stage) {

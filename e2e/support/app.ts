@@ -3,7 +3,11 @@ import type {Credentials, Session} from '@village/contract/accounts/user';
 import sharp from 'sharp';
 
 /** Leaves in the browser what signing in would, before the app starts. */
-export async function signInDevice(page: Page, origin: string, person: Session) {
+export async function signInDevice(
+  page: Page,
+  origin: string,
+  person: Session,
+) {
   const {accessToken, refreshToken, user} = person;
   await page.goto(`${origin}/api/v1/health`);
   await page.evaluate(stored => Object.assign(localStorage, stored) && null, {
