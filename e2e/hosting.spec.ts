@@ -12,10 +12,11 @@ test('the console warns of missing mail, and of backups only when they are late'
   await expect(shown(page, 'Backup overdue')).toBeHidden();
 
   // The served site's clock cannot be moved two days on.
-  await page.route('**/hosting', async route => {
-    const status = await (await route.fetch()).json();
-    await route.fulfill({json: {...status, isBackupStale: true}});
-  });
+  await page.route('**/hosting', route =>
+    route.fulfill({
+      json: {lastBackupAt: null, isBackupStale: true, sendsMail: false},
+    }),
+  );
   await page.reload();
   await expect(shown(page, 'Backup overdue')).toBeVisible();
   await shot('hosting-warnings');

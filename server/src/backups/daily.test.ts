@@ -5,6 +5,7 @@ import {DAY_MS, HOUR_MS} from '@village/contract/time/days';
 import {afterEach, expect, test, vi} from 'vitest';
 
 import {diskSite} from '../../test/diskSite';
+import {backupFolder} from './rotation';
 
 afterEach(() => vi.useRealTimers());
 
@@ -58,4 +59,16 @@ test('the status is the operator’s alone, and knows of mail', async () => {
   expect((await operator.get('hosting')).body.sendsMail).toBe(true);
   expect((await guest.get('hosting')).status).toBe(401);
   expect((await (await resident()).get('hosting')).status).toBe(403);
+});
+
+test('what a killed backup or restore left is swept away', async () => {
+  const site = await diskSite();
+  await site.village();
+  const folder = await backupFolder(site.settings);
+  writeFileSync(join(folder, 'restore.0a1b.partial'), '');
+
+  site.travel(2 * HOUR_MS);
+  await site.runJob('daily backup');
+
+  expect(readdirSync(folder)).toEqual([expect.stringMatching(/^daily-/)]);
 });

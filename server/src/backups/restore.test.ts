@@ -126,7 +126,7 @@ test('a file that cannot be used is refused and changes nothing', async () => {
     ).rejects.toThrow(cause);
   }
   expect(await contentOf(site.db)).toEqual(before);
-  expect(readdirSync(site.settings.dataDir).join()).not.toContain('restoring');
+  expect(readdirSync(join(site.settings.dataDir, 'backups'))).toEqual([]);
 });
 
 test('a restore that fails half-way changes nothing', async () => {

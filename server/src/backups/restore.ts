@@ -1,4 +1,4 @@
-import {mkdir, mkdtemp, rm} from 'node:fs/promises';
+import {rm} from 'node:fs/promises';
 import {join} from 'node:path';
 
 import type {Instant} from '@village/contract/api';
@@ -7,11 +7,13 @@ import {sql} from 'kysely';
 import type {Context} from '../context';
 import {isSqlite, openSqlite} from '../db/open';
 import type {Db, Trx} from '../db/tables';
+import {newId} from '../db/values';
 import {transact} from '../db/write';
 import {hasVillages} from '../villages/store';
-import {keepBackup} from './rotation';
+import {backupFolder, keepBackup} from './rotation';
 import {emptyAll, insertAll, rowsOfAll, tablesOf} from './rows';
 import {unpack} from './unpack';
+import {UNFINISHED} from './writeAtomically';
 
 interface Restored {
   /** When the backup was made. */
@@ -77,16 +79,15 @@ export async function restoreBackup(
   file: string,
   {overwrite = false} = {},
 ): Promise<Restored> {
-  const {dataDir} = context.settings;
   // Not the system's temporary folder, which is often small and in memory.
-  await mkdir(dataDir, {recursive: true, mode: 0o700});
-  const folder = await mkdtemp(join(dataDir, 'restoring-'));
-  const scratch = await openSqlite(join(folder, 'unpacked.db'));
+  const folder = await backupFolder(context.settings);
+  const unpacked = join(folder, `restore.${newId()}${UNFINISHED}`);
+  const scratch = await openSqlite(unpacked);
   try {
     const {createdAt} = await unpack(file, scratch);
     return {createdAt, former: await replaceData(context, scratch, overwrite)};
   } finally {
     await scratch.destroy();
-    await rm(folder, {recursive: true});
+    await rm(unpacked, {force: true});
   }
 }

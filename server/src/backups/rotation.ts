@@ -25,6 +25,13 @@ async function removeUnfinished(folder: string): Promise<void> {
   }
 }
 
+export async function backupFolder({dataDir}: Settings): Promise<string> {
+  const folder = join(dataDir, 'backups');
+  await mkdir(folder, {recursive: true, mode: 0o700});
+  await removeUnfinished(folder);
+  return folder;
+}
+
 async function removeOldest(folder: string, occasion: Occasion): Promise<void> {
   const ours = new RegExp(`^${occasion}-\\d{8}T\\d{9}Z\\.backup$`);
   const names = (await readdir(folder)).filter(name => ours.test(name)).sort();
@@ -38,13 +45,11 @@ export async function keepBackup(
   settings: Settings,
   occasion: Occasion,
 ): Promise<string> {
-  const folder = join(settings.dataDir, 'backups');
+  const folder = await backupFolder(settings);
   const file = join(
     folder,
     `${occasion}-${now().replace(/[-:.]/g, '')}.backup`,
   );
-  await mkdir(folder, {recursive: true, mode: 0o700});
-  await removeUnfinished(folder);
   await writeBackup(settings, file);
   await removeOldest(folder, occasion);
   return file;
