@@ -23,6 +23,8 @@ export async function receiveUpload<Taken>(
     en: `This file is over ${maxMegabytes} MB.`,
   });
   const refuse = (error: {code?: string}): never => {
+    // Left unread, the rest of the body would block its connection.
+    request.raw.resume();
     throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? overLimit : unreadable();
   };
   // The margin is for the form's own lines and text fields.

@@ -1,9 +1,7 @@
-import {createWriteStream} from 'node:fs';
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {unescape as decodePercents} from 'node:querystring';
-import {pipeline} from 'node:stream/promises';
 
 import {MAX_IMPORT_MB} from '@village/contract/imports/imports';
 import type {FastifyRequest} from 'fastify';
@@ -23,7 +21,7 @@ export async function readUploadedTable(
   const path = join(folder, 'upload');
   try {
     const sentName = await receiveUpload(request, MAX_IMPORT_MB, async part => {
-      await pipeline(part.file, createWriteStream(path));
+      await writeFile(path, part.file);
       return part.filename ?? '';
     });
     // React Native percent-encodes the name.
