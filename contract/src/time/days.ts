@@ -13,8 +13,9 @@ export function msToDay(ms: number): Day {
   return new Date(ms).toISOString().slice(0, 10);
 }
 
+/** A day that exists, from 1900 to 2999. */
 export function isDay(text: string): boolean {
-  const ms = /^[12]\d{3}-\d\d-\d\d$/.test(text) ? dayToMs(text) : NaN;
+  const ms = /^(?:19|2\d)\d\d-\d\d-\d\d$/.test(text) ? dayToMs(text) : NaN;
   return !Number.isNaN(ms) && msToDay(ms) === text;
 }
 
