@@ -67,7 +67,8 @@ export class Stream {
 
   end(): void {
     // Ending alone would wait for ever on a device that has stopped reading.
-    const {socket} = this.response.end();
+    const {socket} = this.response;
+    this.response.end();
     if (this.response.writableLength > 0) {
       socket?.destroy();
     }
