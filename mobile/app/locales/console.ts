@@ -2,8 +2,6 @@ import {defineTexts} from './defineTexts';
 
 export const useConsoleTexts = defineTexts('console', {
   title: {fr: 'Espace mairie', en: 'Operator console'},
-  queues: {fr: 'À traiter', en: 'Waiting for you'},
-  tools: {fr: 'Gérer {{village}}', en: 'Manage {{village}}'},
   staleBackup: {fr: 'Sauvegarde en retard', en: 'Backup overdue'},
   staleBackupAdvice: {
     fr: 'Aucune sauvegarde automatique n’a réussi depuis plus de deux jours. Prévenez la personne qui héberge le site.',

@@ -11,7 +11,6 @@ export const usePublisherTexts = defineTexts('publishers', {
   followers_zero: {fr: 'Pas encore d’abonné', en: 'No followers yet'},
   followers_one: {fr: '{{count}} abonné', en: '{{count}} follower'},
   followers_other: {fr: '{{count}} abonnés', en: '{{count}} followers'},
-  publish: {fr: 'Publier', en: 'Publish'},
   page: {fr: 'La fiche', en: 'The entry'},
   editEntry: {fr: 'Coordonnées et horaires', en: 'Contact details and hours'},
 

@@ -1,16 +1,18 @@
 import {useRole, type Standing} from '../auth/useRole';
+import {useLanguage} from '../locales/useLanguage';
 import {RowGroup} from '../ui/RowGroup';
 import type {MenuEntry, MenuPlace} from './feature';
+import {MENU_GROUPS, type MenuGroup} from './menuGroups';
 import {MenuRow} from './MenuRow';
 import {menuOf, screens} from './registry';
 
 interface Props {
   place: MenuPlace;
-  title?: string;
   /** Handed to the screen of every row. */
   params?: Record<string, string>;
-  only?(entry: MenuEntry): boolean;
 }
+
+const GROUPS = [undefined, ...(Object.keys(MENU_GROUPS) as MenuGroup[])];
 
 function isOffered({screen, place}: MenuEntry, standing: Standing): boolean {
   switch (screens[screen]?.guard) {
@@ -30,17 +32,18 @@ function isOffered({screen, place}: MenuEntry, standing: Standing): boolean {
 }
 
 /** The rows that the features have registered for a menu. */
-export function MenuRows({place, title, params, only = () => true}: Props) {
+export function MenuRows({place, params}: Props) {
   const standing = useRole();
-  const entries = menuOf(place).filter(
-    entry => only(entry) && isOffered(entry, standing),
-  );
+  const language = useLanguage();
+  const entries = menuOf(place).filter(entry => isOffered(entry, standing));
 
-  return (
-    <RowGroup title={title}>
-      {entries.map(entry => (
-        <MenuRow key={entry.label.en} entry={entry} params={params} />
-      ))}
+  return GROUPS.map(group => (
+    <RowGroup key={group ?? ''} title={group && MENU_GROUPS[group][language]}>
+      {entries
+        .filter(entry => entry.group === group)
+        .map(entry => (
+          <MenuRow key={entry.label.en} entry={entry} params={params} />
+        ))}
     </RowGroup>
-  );
+  ));
 }

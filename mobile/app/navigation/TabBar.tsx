@@ -68,7 +68,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minWidth: sizes.target,
     minHeight: sizes.target,
-    paddingHorizontal: 2,
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,
   },

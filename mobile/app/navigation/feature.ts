@@ -2,6 +2,7 @@ import type {Localised} from '@village/contract/language';
 import type {ComponentType} from 'react';
 
 import type {IconName} from '../ui/Icon';
+import type {MenuGroup} from './menuGroups';
 
 export type NoParams = object;
 
@@ -38,6 +39,8 @@ export type MenuPlace = 'more' | 'account' | 'console' | 'publisher';
 
 export interface MenuEntry {
   place: MenuPlace;
+  /** Rows without one come first, under no heading. */
+  group?: MenuGroup;
   screen: ScreenName;
   icon: IconName;
   label: Localised;

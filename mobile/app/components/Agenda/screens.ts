@@ -34,7 +34,7 @@ export const agenda: Feature = {
     },
   },
   menu: [
-    {...row, place: 'publisher', order: 10},
-    {...row, place: 'console', order: 24},
+    {...row, place: 'publisher', group: 'publish', order: 10},
+    {...row, place: 'console', group: 'publish', order: 24},
   ],
 };

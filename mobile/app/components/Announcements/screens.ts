@@ -43,7 +43,7 @@ export const announcements: Feature = {
     },
   },
   menu: [
-    {...row, place: 'publisher', order: 20},
-    {...row, place: 'console', order: 22},
+    {...row, place: 'publisher', group: 'publish', order: 20},
+    {...row, place: 'console', group: 'publish', order: 22},
   ],
 };

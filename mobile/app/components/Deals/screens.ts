@@ -37,8 +37,20 @@ export const deals: Feature = {
     },
   },
   menu: [
-    {...row, place: 'more', screen: 'Deals', order: 10},
-    {...row, place: 'publisher', screen: 'ManagedDeals', order: 40},
-    {...row, place: 'console', screen: 'ManagedDeals', order: 35},
+    {...row, place: 'more', group: 'village', screen: 'Deals', order: 10},
+    {
+      ...row,
+      place: 'publisher',
+      group: 'publish',
+      screen: 'ManagedDeals',
+      order: 40,
+    },
+    {
+      ...row,
+      place: 'console',
+      group: 'publish',
+      screen: 'ManagedDeals',
+      order: 35,
+    },
   ],
 };

@@ -44,6 +44,7 @@ export const directory: Feature = {
   menu: [
     {
       place: 'console',
+      group: 'directory',
       screen: 'ManagedEntries',
       icon: 'storefront-outline',
       label: {fr: 'Fiches de l’annuaire', en: 'Directory entries'},

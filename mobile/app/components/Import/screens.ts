@@ -23,10 +23,11 @@ export const importing: Feature = {
   menu: [
     {
       place: 'console',
+      group: 'directory',
       screen: 'Import',
       icon: 'file-import-outline',
       label: {fr: 'Importer et exporter', en: 'Import and export'},
-      order: 12,
+      order: 20,
     },
   ],
 };

@@ -33,6 +33,7 @@ export const legal: Feature = {
       (page, index) =>
         ({
           place: 'more',
+          group: 'app',
           screen: 'Legal',
           params: {page},
           icon: LEGAL_ICONS[page],
@@ -42,6 +43,7 @@ export const legal: Feature = {
     ),
     {
       place: 'console',
+      group: 'settings',
       screen: 'LegalPages',
       icon: 'scale-balance',
       label: {fr: 'Pages légales', en: 'Legal pages'},

@@ -29,6 +29,7 @@ export const moderation: Feature = {
   menu: [
     {
       place: 'console',
+      group: 'waiting',
       screen: 'ReportQueue',
       icon: 'flag-outline',
       label: {fr: 'Signalements', en: 'Reports'},
@@ -37,6 +38,7 @@ export const moderation: Feature = {
     },
     {
       place: 'console',
+      group: 'settings',
       screen: 'Bars',
       icon: 'account-lock-outline',
       label: {fr: 'Comptes suspendus', en: 'Barred accounts'},

@@ -40,6 +40,7 @@ export const network: Feature = {
   menu: [
     {
       place: 'more',
+      group: 'village',
       screen: 'Network',
       icon: 'earth',
       label: {fr: 'Villages voisins', en: 'Nearby villages'},
@@ -47,6 +48,7 @@ export const network: Feature = {
     },
     {
       place: 'console',
+      group: 'waiting',
       screen: 'Neighbours',
       icon: 'earth',
       label: {fr: 'Villages voisins', en: 'Neighbouring villages'},
@@ -55,6 +57,7 @@ export const network: Feature = {
     },
     {
       place: 'console',
+      group: 'settings',
       screen: 'AppSheet',
       icon: 'qrcode',
       label: {fr: 'Affiche de l’application', en: 'Poster for the app'},

@@ -34,14 +34,15 @@ export const notifications: Feature = {
     },
   },
   menu: [
-    {...topicsRow, place: 'more', order: 45},
+    {...topicsRow, place: 'more', group: 'app', order: 45},
     {...topicsRow, place: 'account', order: 30},
     {
       place: 'console',
+      group: 'publish',
       screen: 'PushComposer',
       icon: 'bell-ring-outline',
       label: {fr: 'Envoyer une notification', en: 'Send a push'},
-      order: 5,
+      order: 48,
     },
   ],
   Effect: PushEffect,

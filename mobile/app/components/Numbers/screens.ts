@@ -32,7 +32,13 @@ export const numbers: Feature = {
     },
   },
   menu: [
-    {...row, place: 'more', screen: 'Numbers', order: 20},
-    {...row, place: 'console', screen: 'ManagedNumbers', order: 40},
+    {...row, place: 'more', group: 'village', screen: 'Numbers', order: 20},
+    {
+      ...row,
+      place: 'console',
+      group: 'directory',
+      screen: 'ManagedNumbers',
+      order: 40,
+    },
   ],
 };

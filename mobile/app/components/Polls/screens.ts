@@ -31,7 +31,7 @@ export const polls: Feature = {
     },
   },
   menu: [
-    {...row, place: 'more', order: 30},
-    {...row, place: 'console', order: 45},
+    {...row, place: 'more', group: 'village', order: 30},
+    {...row, place: 'console', group: 'publish', order: 45},
   ],
 };

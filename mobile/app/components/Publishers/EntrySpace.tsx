@@ -31,7 +31,7 @@ export function EntrySpace({id: entryId}: {id: string}) {
             trailingIcon="chevron-right"
             onPress={() => go.push('Entry', {id: entryId})}
           />
-          <MenuRows place="publisher" title={t('publish')} params={{entryId}} />
+          <MenuRows place="publisher" params={{entryId}} />
           <UpkeepPanel entry={entry} />
           <RowGroup title={t('page')}>
             <Row

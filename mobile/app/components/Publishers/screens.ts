@@ -60,6 +60,7 @@ export const publishers: Feature = {
     },
     {
       place: 'console',
+      group: 'waiting',
       screen: 'PublisherRequests',
       icon: 'account-check-outline',
       label: {fr: 'Demandes d’accès', en: 'Publisher requests'},
@@ -68,6 +69,7 @@ export const publishers: Feature = {
     },
     {
       place: 'console',
+      group: 'settings',
       screen: 'Operators',
       icon: 'account-key-outline',
       label: {fr: 'Gestionnaires du village', en: 'Operators'},

@@ -29,6 +29,7 @@ export const upkeep: Feature = {
   menu: [
     {
       place: 'console',
+      group: 'waiting',
       screen: 'Corrections',
       icon: 'file-document-edit-outline',
       label: {fr: 'Corrections proposées', en: 'Suggested corrections'},
@@ -37,6 +38,7 @@ export const upkeep: Feature = {
     },
     {
       place: 'console',
+      group: 'directory',
       screen: 'EntriesToReview',
       icon: 'clipboard-check-outline',
       label: {fr: 'Fiches à vérifier', en: 'Entries to check'},

@@ -33,6 +33,7 @@ export const village: Feature = {
   menu: [
     {
       place: 'more',
+      group: 'village',
       screen: 'About',
       icon: 'home-group',
       label: {
@@ -43,6 +44,7 @@ export const village: Feature = {
     },
     {
       place: 'console',
+      group: 'settings',
       screen: 'VillageForm',
       icon: 'home-group',
       label: {fr: 'Page du village', en: 'Village page'},
