@@ -13,7 +13,8 @@ test('installed from its package, outside the checkout, it runs the whole produc
   const folder = scratchFolder();
   const npm = (...args) =>
     execFileSync('npm', [...args, '--loglevel=error'], {encoding: 'utf8'});
-  const tarball = npm('pack', '--pack-destination', folder).trim();
+  npm('pack', '--pack-destination', folder);
+  const [tarball] = readdirSync(folder);
   npm('install', '--prefix', folder, '--no-audit', join(folder, tarball));
 
   expect(
