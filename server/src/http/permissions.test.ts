@@ -88,8 +88,9 @@ describe('a neighbour reaches nothing through the path of their own village', ()
     const get = sceneFor(rule);
     const {slug} = await get('neighbour');
     const replies = await callWithoutEffect(rule, NEIGHBOURS, get, {slug});
+    const {body, query} = await requestFor(rule, 'guest', get, site);
     const namesRecord =
-      rule.params || (await requestFor(rule, 'guest', get, site)).body?.entryId;
+      rule.params || body?.entryId || body?.itemId || (body ?? query)?.token;
     const statuses =
       namesRecord && !rule.suitsAnyVillage
         ? [403, 404, rule.refusal]
