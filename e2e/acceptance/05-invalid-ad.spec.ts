@@ -8,7 +8,7 @@ test('5. Invalid ad', async ({page, api, open}) => {
   await open('/noticeboard', {as: seller});
   await openTab(page, 'Classifieds');
   await expect(shown(page, 'No ads yet – post the first')).toBeVisible();
-  await press(page, 'Post an ad');
+  await press(page, 'New ad');
   await describePost(page, anAd({title: 'Ok'}));
   await press(page, /^Category/);
   await choose(page, 'Home');

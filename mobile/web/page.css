@@ -38,7 +38,7 @@ noscript {
   box-shadow: none;
 }
 
-div:has(> :is(input, textarea):focus-visible) {
+div:has(> :is(input, textarea):focus-within) {
   outline: 2px solid var(--accentText);
   outline-offset: -2px;
 }

@@ -2,6 +2,7 @@ import type {Language, Localised} from '@village/contract/language';
 import {useTranslation} from 'react-i18next';
 
 import {i18n} from './i18n';
+import {keepPunctuationAttached} from './punctuation';
 
 type Values = Record<string, string | number>;
 
@@ -15,10 +16,6 @@ export type Translate<Texts> = (
 ) => string;
 
 const LANGUAGES: Language[] = ['fr', 'en'];
-
-/** French puts a space before "?" and inside « », where a line must not break. */
-export const keepPunctuationAttached = (text: string) =>
-  text.replace(/ (?=[?!:;»])/g, '\u00a0').replace(/« /g, '«\u00a0');
 
 /**
  * Registers one feature's texts and returns the hook that reads them. They

@@ -19,10 +19,6 @@ export const useNoticeboardTexts = defineTexts('noticeboard', {
     fr: 'Un animal ou un objet perdu ou trouvé ? Prévenez le village en une minute.',
     en: 'Lost or found an animal or an object? Tell the village in a minute.',
   },
-  lostfoundFirst: {
-    fr: 'Publier une annonce',
-    en: 'Report something lost or found',
-  },
   classifiedEmpty: {
     fr: 'Pas encore d’annonce – publiez la première',
     en: 'No ads yet – post the first',
@@ -31,7 +27,6 @@ export const useNoticeboardTexts = defineTexts('noticeboard', {
     fr: 'Vendez, donnez ou proposez un service à vos voisins.',
     en: 'Sell, give away or offer a service to your neighbours.',
   },
-  classifiedFirst: {fr: 'Déposer une annonce', en: 'Post an ad'},
   filters: {fr: 'Filtres', en: 'Filters'},
   noMatchHint: {
     fr: 'Essayez un autre mot, ou retirez un filtre.',

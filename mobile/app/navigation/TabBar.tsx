@@ -66,9 +66,10 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: sizes.target,
+    // Even shares, which a long or enlarged label may outgrow.
+    minWidth: '18%',
     minHeight: sizes.target,
     paddingVertical: space.sm,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
   },
 });

@@ -13,6 +13,14 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
+  /** Two ends of a line, the second dropping below when they do not fit. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   stack: {gap: space.md},
   gutter: {padding: space.lg, paddingTop: space.md, gap: space.md},
   aboveFab: {paddingBottom: sizes.fabRoom},

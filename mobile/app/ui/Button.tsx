@@ -3,6 +3,7 @@ import {ActivityIndicator} from 'react-native-paper';
 
 import {layout} from '../styles/layout';
 import {colors, radius, sizes, space, toneColors} from '../styles/theme';
+import {useIsCramped} from '../styles/useIsCramped';
 import type {Action} from './action';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -36,6 +37,7 @@ export function Button({
   style,
 }: Props) {
   const tone = TONES[variant];
+  const isCramped = useIsCramped();
   return (
     <Touchable
       label={accessibilityLabel}
@@ -51,7 +53,7 @@ export function Button({
       {loading ? (
         <ActivityIndicator aria-hidden size={18} color={toneColors[tone]} />
       ) : (
-        icon && <Icon name={icon} size={20} tone={tone} />
+        icon && !isCramped && <Icon name={icon} size={20} tone={tone} />
       )}
       <Text bold center tone={tone} style={layout.shrink}>
         {label}
@@ -68,14 +70,13 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: sizes.button,
     maxWidth: '100%',
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.pill,
   },
   compact: {
     alignSelf: 'flex-start',
     minHeight: sizes.target,
-    paddingHorizontal: space.lg,
   },
   primary: {backgroundColor: colors.accent},
   outline: {

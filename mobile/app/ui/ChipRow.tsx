@@ -2,6 +2,7 @@ import {Children, isValidElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {layout} from '../styles/layout';
+import {useIsDesktop} from '../styles/useIsDesktop';
 import {Rail} from './Rail';
 
 interface Props {
@@ -15,7 +16,8 @@ function isPressable(chip: ReactNode) {
   return isValidElement<{onPress?: unknown}>(chip) && !!chip.props.onPress;
 }
 
-export function ChipRow({children, wrap, label, role = 'group'}: Props) {
+export function ChipRow({children, label, role = 'group', ...props}: Props) {
+  const wrap = useIsDesktop() || props.wrap;
   // A chip to press is taller than it looks, which already parts the lines.
   const isSpaced = Children.toArray(children).some(isPressable);
   return (

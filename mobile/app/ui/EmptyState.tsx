@@ -53,5 +53,9 @@ const styles = StyleSheet.create({
     borderRadius: DISC / 2,
     backgroundColor: colors.tint,
   },
-  action: {alignSelf: 'center', marginTop: space.md},
+  action: {
+    alignSelf: 'center',
+    marginTop: space.md,
+    paddingHorizontal: space.xl,
+  },
 });

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {layout} from '../styles/layout';
 import {sizes, space} from '../styles/theme';
 import {useIsCramped} from '../styles/useIsCramped';
+import {useTextScale} from '../styles/useTextScale';
 import {MaybeTouchable} from './MaybeTouchable';
 import {Text} from './Text';
 
@@ -15,12 +16,19 @@ interface Props {
   onPress?: () => void;
 }
 
+/** Holds “Aujourd’hui” on one line. */
+const NARROWEST_LABEL = 86;
+
 export function LabelValue({label, value, children, bold, onPress}: Props) {
   const isBeside = !useIsCramped();
+  const minWidth = NARROWEST_LABEL * useTextScale();
   return (
     <MaybeTouchable onPress={onPress} style={onPress && styles.target}>
       <View style={isBeside && styles.line}>
-        <Text variant="label" tone="muted" style={isBeside && styles.label}>
+        <Text
+          variant="label"
+          tone="muted"
+          style={isBeside && [styles.label, {minWidth}]}>
           {label}
         </Text>
         <View style={isBeside && layout.fill}>

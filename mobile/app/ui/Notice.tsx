@@ -1,6 +1,7 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {colors, radius, space} from '../styles/theme';
+import {useIsCramped} from '../styles/useIsCramped';
 import type {Action} from './action';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -38,19 +39,22 @@ export function Notice({
   style,
 }: Props) {
   const look = LOOKS[tone];
+  const isCramped = useIsCramped();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.notice, {backgroundColor: look.ground}, style]}>
-      <Icon name={icon ?? look.icon} size={20} tone={look.ink} />
+      {!isCramped && (
+        <Icon name={icon ?? look.icon} size={20} tone={look.ink} />
+      )}
       <View style={styles.words}>
         {title ? <Text variant="strong">{title}</Text> : null}
         <Text variant="secondary" tone="title">
           {message}
         </Text>
         {action && (
-          <View style={styles.action}>
+          <View style={!isCramped && styles.action}>
             <TextLink {...action} />
           </View>
         )}

@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, radius, space} from '../styles/theme';
 import {useTextScale} from '../styles/useTextScale';
+import {Excerpt} from './Excerpt';
 import type {IconName} from './Icon';
-import {Text} from './Text';
 import {Thumb} from './Thumb';
 import {Touchable} from './Touchable';
 
@@ -14,11 +14,11 @@ interface Props {
   onPress: () => void;
 }
 
-const WIDTH = 140;
-const HEIGHT = 120;
+const WIDTH = 156;
+const HEIGHT = 132;
 
 export function PhotoTile({title, icon, url, onPress}: Props) {
-  const scale = Math.min(useTextScale(), 1.7);
+  const scale = Math.min(useTextScale(), 1.6);
   return (
     <Touchable
       onPress={onPress}
@@ -30,9 +30,7 @@ export function PhotoTile({title, icon, url, onPress}: Props) {
         style={[styles.picture, !url && styles.aboveCaption]}
       />
       <View style={styles.caption}>
-        <Text variant="secondary" tone="inverse" numberOfLines={1}>
-          {title}
-        </Text>
+        <Excerpt tone="inverse">{title}</Excerpt>
       </View>
     </Touchable>
   );

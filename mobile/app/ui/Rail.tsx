@@ -2,13 +2,14 @@ import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {space} from '../styles/theme';
+import {useIsDesktop} from '../styles/useIsDesktop';
 
 /** Scrolls sideways, out to the screen's edges from within the gutter. */
 export function Rail({children}: {children: ReactNode}) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={useIsDesktop()}
       keyboardShouldPersistTaps="handled"
       style={styles.rail}
       contentContainerStyle={styles.content}>

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {layout} from '../styles/layout';
 import {colors, radius, shadows, sizes, space} from '../styles/theme';
+import {useIsCramped} from '../styles/useIsCramped';
 import type {Action} from './action';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -23,12 +24,13 @@ export function RoundAction({
   disabled,
   accessibilityLabel,
 }: Props) {
+  const isCramped = useIsCramped();
   return (
     <Touchable
       label={accessibilityLabel}
       onPress={() => onPress()}
       disabled={disabled}
-      style={styles.action}>
+      style={[styles.action, isCramped && styles.half]}>
       <View style={[layout.center, styles[shape], primary && styles.primary]}>
         <Icon
           name={icon}
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: radius.card,
   },
+  half: {minWidth: '45%'},
   round: {
     ...shadows.card,
     width: sizes.target,

@@ -19,8 +19,9 @@ export function RowContent({
   subtitle,
   icon,
   tone,
+  below,
   children,
-}: RowWords & {children?: ReactNode}) {
+}: RowWords & {below?: ReactNode; children?: ReactNode}) {
   const isCramped = useIsCramped();
   return (
     <View style={styles.row}>
@@ -28,6 +29,7 @@ export function RowContent({
       <View style={styles.words}>
         <Text tone={tone}>{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {below}
       </View>
       {children}
     </View>

@@ -14,7 +14,7 @@ export function SearchButton({placeholder, onPress}: Props) {
   return (
     <Touchable onPress={() => onPress()} style={searchBox}>
       <Icon name="magnify" size={22} tone="body" />
-      <Text tone="muted" numberOfLines={1} style={layout.fill}>
+      <Text tone="muted" style={layout.fill}>
         {placeholder}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import {useRef} from 'react';
 import {TextInput, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {useUiTexts} from '../locales/ui';
+import {useIsCramped} from '../styles/useIsCramped';
 import {BareInput} from './BareInput';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -19,6 +20,7 @@ interface Props {
 
 export function SearchField({label, onSubmit, style, ...input}: Props) {
   const t = useUiTexts();
+  const isCramped = useIsCramped();
   const ref = useRef<TextInput>(null);
   const clear = () => {
     input.onChangeText('');
@@ -30,6 +32,7 @@ export function SearchField({label, onSubmit, style, ...input}: Props) {
       <BareInput
         {...input}
         ref={ref}
+        placeholder={isCramped ? t('search') : input.placeholder}
         role="searchbox"
         aria-label={label ?? input.placeholder}
         enterKeyHint="search"

@@ -19,7 +19,7 @@ export function Section({title, action, children, style}: Props) {
   const isCramped = useIsCramped();
   return (
     <View style={[layout.stack, style]}>
-      <View style={styles.header}>
+      <View style={[layout.spread, styles.header]}>
         <Text variant="section" heading={2} style={layout.shrink}>
           {title}
         </Text>
@@ -35,15 +35,7 @@ export function Section({title, action, children, style}: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-    marginTop: space.sm,
-    marginBottom: -space.xs,
-  },
+  header: {marginTop: space.sm, marginBottom: -space.xs},
   // The link keeps its full touch height without making the header taller.
   action: {marginVertical: -space.md, maxWidth: '100%'},
 });

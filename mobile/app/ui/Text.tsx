@@ -1,6 +1,7 @@
 import {StyleSheet, type TextProps} from 'react-native';
 import {Text as PaperText} from 'react-native-paper';
 
+import {keepPunctuationAttached} from '../locales/punctuation';
 import {fonts, toneColors, typography, type Tone} from '../styles/theme';
 
 export type TextVariant = keyof typeof typography;
@@ -40,7 +41,9 @@ export function Text({
         center && styles.center,
         style,
       ]}>
-      {children}
+      {typeof children === 'string'
+        ? keepPunctuationAttached(children)
+        : children}
     </PaperText>
   );
 }

@@ -17,10 +17,15 @@ export interface TopBarProps {
   wide?: boolean;
 }
 
+const LONG_TITLE = 40;
+/** Enough for a post's longest title, which is shown nowhere else. */
+const MOST_LINES = 7;
+
 export function TopBar({title, onBack, leading, actions, wide}: TopBarProps) {
   const t = useUiTexts();
   const insets = useSafeAreaInsets();
   const isCramped = useIsCramped();
+  const isLong = (title?.length ?? 0) > LONG_TITLE;
   return (
     <View style={[styles.bar, {paddingTop: insets.top}]}>
       <View
@@ -36,9 +41,9 @@ export function TopBar({title, onBack, leading, actions, wide}: TopBarProps) {
         <View style={layout.fill}>
           {title ? (
             <Text
-              variant={isCramped ? 'label' : 'title'}
+              variant={isCramped ? 'label' : isLong ? 'strong' : 'title'}
               heading={1}
-              numberOfLines={2}>
+              numberOfLines={MOST_LINES}>
               {title}
             </Text>
           ) : null}

@@ -2,10 +2,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {useFormTexts} from '../../locales/forms';
 import {layout} from '../../styles/layout';
-import {colors, radius} from '../../styles/theme';
+import {colors, radius, sizes, space} from '../../styles/theme';
+import {Icon} from '../../ui/Icon';
 import {IconButton} from '../../ui/IconButton';
 import {Picture} from '../../ui/Picture';
 import {Spinner} from '../../ui/Spinner';
+import {Touchable} from '../../ui/Touchable';
 
 interface Props {
   number: number;
@@ -43,14 +45,14 @@ export function PhotoSlot({number, url, isSending, onRetry, onRemove}: Props) {
           />
         </View>
       )}
-      <View style={styles.remove}>
-        <IconButton
-          icon="close"
-          variant="overlay"
-          label={t('removePhoto', {number})}
-          onPress={onRemove}
-        />
-      </View>
+      <Touchable
+        label={t('removePhoto', {number})}
+        onPress={() => onRemove()}
+        style={styles.remove}>
+        <View style={styles.disc}>
+          <Icon name="close" size={18} tone="inverse" />
+        </View>
+      </Touchable>
     </View>
   );
 }
@@ -63,6 +65,19 @@ const styles = StyleSheet.create({
   },
   picture: {width: SIDE, height: SIDE},
   faded: {opacity: 0.35},
-  remove: {position: 'absolute', top: 0, right: 0},
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    width: sizes.target,
+    height: sizes.target,
+    padding: space.xs,
+  },
+  disc: {
+    padding: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+  },
   retry: {position: 'absolute', bottom: 0, left: 0},
 });

@@ -1,8 +1,8 @@
 import type {Activity} from '@village/contract/directory/entry';
 
-import {joinParts} from '../../common/format';
+import {capitalise, joinParts} from '../../common/format';
 import {useClubTexts} from '../../locales/clubs';
-import {Card} from '../../ui/Card';
+import {EditableCard} from '../../ui/EditableCard';
 import {Text} from '../../ui/Text';
 import {useActivityWords} from '../Directory/useActivityWords';
 
@@ -15,7 +15,7 @@ export function ActivityCard({activity, onPress}: Props) {
   const t = useClubTexts();
   const words = useActivityWords();
   const when = joinParts(
-    words.when(activity).replace(/^./, first => first.toUpperCase()),
+    capitalise(words.when(activity)),
     words.ages(activity),
   );
   const details = joinParts(
@@ -25,7 +25,7 @@ export function ActivityCard({activity, onPress}: Props) {
   );
 
   return (
-    <Card onPress={onPress}>
+    <EditableCard onPress={onPress}>
       <Text variant="strong">{activity.name}</Text>
       {when !== '' && <Text tone="title">{when}</Text>}
       {details !== '' && <Text variant="secondary">{details}</Text>}
@@ -34,6 +34,6 @@ export function ActivityCard({activity, onPress}: Props) {
           {t('trialOffered')}
         </Text>
       )}
-    </Card>
+    </EditableCard>
   );
 }

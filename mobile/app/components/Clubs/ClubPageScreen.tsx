@@ -7,7 +7,7 @@ import {WriteButton} from '../../common/WriteButton';
 import {useClubTexts} from '../../locales/clubs';
 import type {ScreenProps} from '../../navigation/feature';
 import {useGo} from '../../navigation/useGo';
-import {Card} from '../../ui/Card';
+import {EditableCard} from '../../ui/EditableCard';
 import {Section} from '../../ui/Section';
 import {Text} from '../../ui/Text';
 import {useEntry} from '../Directory/useEntry';
@@ -47,7 +47,7 @@ export function ClubPageScreen({entryId}: ScreenProps<'ClubPage'>) {
           </Section>
           <Section title={t('volunteers')}>
             {entry.volunteerCalls.map(({text, until}, index) => (
-              <Card
+              <EditableCard
                 key={index}
                 onPress={() =>
                   go.push('VolunteerCallForm', {entryId, index: String(index)})
@@ -58,7 +58,7 @@ export function ClubPageScreen({entryId}: ScreenProps<'ClubPage'>) {
                     date: format.day(until),
                   })}
                 </Text>
-              </Card>
+              </EditableCard>
             ))}
             <WriteButton
               label={t('addCall')}

@@ -1,7 +1,7 @@
 import type {Deal} from '@village/contract/deals/deal';
 
 import {useGo} from '../../navigation/useGo';
-import {Text} from '../../ui/Text';
+import {Excerpt} from '../../ui/Excerpt';
 import {Thumb} from '../../ui/Thumb';
 import {ThumbCard} from '../../ui/ThumbCard';
 import {useDealStatus} from './useDealStatus';
@@ -23,11 +23,7 @@ export function DealCard({deal, onPress}: Props) {
         <Thumb icon="tag-heart-outline" url={deal.entryLogoUrl} fit="contain" />
       }
       onPress={onPress ?? (() => go.push('Deal', {id: deal.id}))}>
-      {deal.conditions !== '' && (
-        <Text variant="secondary" numberOfLines={2}>
-          {deal.conditions}
-        </Text>
-      )}
+      {deal.conditions !== '' && <Excerpt>{deal.conditions}</Excerpt>}
     </ThumbCard>
   );
 }

@@ -10,6 +10,7 @@ import {today} from '@village/contract/time/clock';
 import {useNow} from '../../common/useNow';
 import {useVillage} from '../../common/useVillage';
 import {useFinderTexts} from '../../locales/finder';
+import {Excerpt} from '../../ui/Excerpt';
 import {Text} from '../../ui/Text';
 import type {Filters} from './filters';
 import {useActivityWords} from './useActivityWords';
@@ -44,9 +45,9 @@ export function ClubMatches({entry, filters}: Props) {
         </Text>
       )}
       {call && (
-        <Text variant="label" tone="success" numberOfLines={2}>
+        <Excerpt variant="label" tone="success">
           {filters.volunteers ? call.text : t('volunteers')}
-        </Text>
+        </Excerpt>
       )}
     </>
   );

@@ -15,7 +15,7 @@ export function LegalPagesScreen() {
   const language = useLanguage();
 
   return (
-    <Screen scroll title={t('title')}>
+    <Screen scroll ground="backdrop" title={t('title')}>
       <Notice message={t('advice')} />
       <RowGroup>
         {LEGAL_PAGES.map(page => (

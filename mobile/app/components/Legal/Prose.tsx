@@ -1,13 +1,12 @@
 import {paragraphsOf} from '@village/contract/legal/paragraphs';
 import {StyleSheet, View} from 'react-native';
 
-import {keepPunctuationAttached} from '../../locales/defineTexts';
 import {layout} from '../../styles/layout';
 import {space} from '../../styles/theme';
 import {Text} from '../../ui/Text';
 
 export function Prose({text}: {text: string}) {
-  return paragraphsOf(keepPunctuationAttached(text)).map((paragraph, index) =>
+  return paragraphsOf(text).map((paragraph, index) =>
     paragraph.kind === 'heading' ? (
       <Text key={index} variant="section" heading={2} style={styles.heading}>
         {paragraph.text}

@@ -6,6 +6,7 @@ import {useNow} from '../../common/useNow';
 import {useVillage} from '../../common/useVillage';
 import {useMessageTexts} from '../../locales/messages';
 import {useGo} from '../../navigation/useGo';
+import {Excerpt} from '../../ui/Excerpt';
 import {Text} from '../../ui/Text';
 import {Thumb} from '../../ui/Thumb';
 import {ThumbCard} from '../../ui/ThumbCard';
@@ -25,12 +26,9 @@ export function ConversationCard({conversation}: {conversation: Conversation}) {
       thumb={<Thumb icon={unread ? 'message-badge' : 'message-text-outline'} />}
       trailingIcon="chevron-right"
       onPress={() => go.push('Conversation', {id})}>
-      <Text
-        variant="secondary"
-        tone={unread ? 'title' : 'muted'}
-        numberOfLines={2}>
+      <Excerpt tone={unread ? 'title' : 'muted'}>
         {lastMessage.fromId === other.id ? text : t('you', {text})}
-      </Text>
+      </Excerpt>
       {unread > 0 && (
         <Text variant="label" tone="accent">
           {t('unread', {count: unread})}

@@ -1,7 +1,6 @@
 import type {Page} from '@village/contract/api';
 import type {ListedPerson} from '@village/contract/moderation/people';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 
 import {ReadingList} from '../../common/ReadingList';
 import {useFormat} from '../../common/useFormat';
@@ -10,6 +9,7 @@ import {useModerationTexts} from '../../locales/moderation';
 import type {Reading} from '../../services/api/reading';
 import {Button} from '../../ui/Button';
 import {Row} from '../../ui/Row';
+import {RowGroup} from '../../ui/RowGroup';
 
 interface Props {
   reading: Reading<Page<ListedPerson>>;
@@ -34,27 +34,24 @@ export function PeopleList({
       items={reading.data?.items}
       empty={empty}
       renderItem={({item: {id, displayName, since}}) => (
-        <Row
-          icon="account-outline"
-          title={displayName}
-          subtitle={t('since', {day: format.date(since)})}
-          action={
-            <Button
-              compact
-              variant="outline"
-              label={releaseLabel}
-              accessibilityLabel={`${releaseLabel}, ${displayName}`}
-              disabled={disabled}
-              onPress={() => onRelease(id)}
-              style={styles.release}
-            />
-          }
-        />
+        <RowGroup>
+          <Row
+            icon="account-outline"
+            title={displayName}
+            subtitle={t('since', {day: format.date(since)})}
+            action={
+              <Button
+                compact
+                variant="outline"
+                label={releaseLabel}
+                accessibilityLabel={`${releaseLabel}, ${displayName}`}
+                disabled={disabled}
+                onPress={() => onRelease(id)}
+              />
+            }
+          />
+        </RowGroup>
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  release: {alignSelf: 'center'},
-});

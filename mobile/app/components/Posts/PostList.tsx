@@ -3,14 +3,12 @@ import type {Post} from '@village/contract/posts/post';
 import type {ReactElement, ReactNode} from 'react';
 
 import {ReadingList} from '../../common/ReadingList';
-import {useIsOffline} from '../../common/useIsOffline';
 import {useNoticeboardTexts} from '../../locales/noticeboard';
 import {useUiTexts} from '../../locales/ui';
 import type {Reading} from '../../services/api/reading';
 import {ChipRow} from '../../ui/ChipRow';
 import {EmptyState} from '../../ui/EmptyState';
 import {usePostSearch} from './usePostSearch';
-import {useStartPost} from './useStartPost';
 
 interface Props<Item extends Post> {
   type: Item['type'];
@@ -33,8 +31,6 @@ export function PostList<Item extends Post>({
   const t = useNoticeboardTexts();
   const ui = useUiTexts();
   const type: Post['type'] = props.type;
-  const isOffline = useIsOffline();
-  const startPost = useStartPost(type);
   const {results, hasPosts} = usePostSearch(reading, query, filter);
 
   return (
@@ -56,11 +52,6 @@ export function PostList<Item extends Post>({
             icon={type === 'lostfound' ? 'paw' : 'tag-outline'}
             title={t(`${type}Empty`)}
             message={t(`${type}Invite`)}
-            action={{
-              label: t(`${type}First`),
-              onPress: startPost,
-              disabled: isOffline,
-            }}
           />
         )
       }

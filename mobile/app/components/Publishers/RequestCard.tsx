@@ -8,6 +8,7 @@ import {usePublisherTexts} from '../../locales/publishers';
 import {useGo} from '../../navigation/useGo';
 import {useWrite} from '../../services/api/useWrite';
 import {Button} from '../../ui/Button';
+import {ButtonRow} from '../../ui/ButtonRow';
 import {Text} from '../../ui/Text';
 import {Thumb} from '../../ui/Thumb';
 import {ThumbCard} from '../../ui/ThumbCard';
@@ -34,17 +35,19 @@ export function RequestCard({request}: {request: PublisherRequest}) {
       footer={
         <>
           {request.message !== '' && <Text selectable>{request.message}</Text>}
-          <Button
-            label={t('approve')}
-            disabled={disabled}
-            onPress={() => send({params, body: {status: 'approved'}})}
-          />
-          <Button
-            label={t('reject')}
-            variant="text"
-            disabled={disabled}
-            onPress={() => send({params, body: {status: 'rejected'}})}
-          />
+          <ButtonRow>
+            <Button
+              label={t('reject')}
+              variant="outline"
+              disabled={disabled}
+              onPress={() => send({params, body: {status: 'rejected'}})}
+            />
+            <Button
+              label={t('approve')}
+              disabled={disabled}
+              onPress={() => send({params, body: {status: 'approved'}})}
+            />
+          </ButtonRow>
         </>
       }
     />

@@ -1,5 +1,5 @@
 import {fieldsOf, type Correction} from '@village/contract/upkeep/correction';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {joinParts} from '../../common/format';
 import {useFormat} from '../../common/useFormat';
@@ -9,8 +9,8 @@ import {useUpkeepTexts} from '../../locales/upkeep';
 import {useGo} from '../../navigation/useGo';
 import {useWrite} from '../../services/api/useWrite';
 import {layout} from '../../styles/layout';
-import {space} from '../../styles/theme';
 import {Button} from '../../ui/Button';
+import {ButtonRow} from '../../ui/ButtonRow';
 import {Card} from '../../ui/Card';
 import {showToast} from '../../ui/showToast';
 import {Text} from '../../ui/Text';
@@ -42,8 +42,8 @@ export function CorrectionCard({correction, namesEntry}: Props) {
     <Card style={layout.stack}>
       <View>
         {namesEntry && (
-          <View style={layout.row}>
-            <Text variant="strong" heading={2} style={layout.fill}>
+          <View style={layout.spread}>
+            <Text variant="strong" heading={2} style={layout.shrink}>
               {entryName}
             </Text>
             <TextLink
@@ -63,27 +63,21 @@ export function CorrectionCard({correction, namesEntry}: Props) {
         <FieldChange key={field} field={field} correction={correction} />
       ))}
       {note ? <Text selectable>{note}</Text> : null}
-      <View style={layout.wrap}>
+      <ButtonRow>
         <Button
           variant="outline"
           label={t('decline')}
-          style={styles.choice}
           disabled={disabled}
           loading={declining.isSending}
           onPress={() => declining.send({params: {id}})}
         />
         <Button
           label={t(fields.length > 0 ? 'accept' : 'dealtWith')}
-          style={styles.choice}
           disabled={disabled}
           loading={accepting.isSending}
           onPress={() => accepting.send({params: {id}})}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  choice: {flexGrow: 1, paddingHorizontal: space.lg},
-});

@@ -9,6 +9,7 @@ import {openMapApp} from '../../services/device/mapApp';
 import {Card} from '../../ui/Card';
 import {LabelValue} from '../../ui/LabelValue';
 import {Text} from '../../ui/Text';
+import {shortLink} from '../Directory/EntryDetail/links';
 import {OpenStatus} from '../Hours/OpenStatus';
 import {useHoursText} from '../Hours/useHoursText';
 import {WeekTable} from '../Hours/WeekTable';
@@ -49,7 +50,7 @@ export function TownHallCard({village}: {village: Village}) {
       {website ? (
         <LabelValue
           label={t('website')}
-          value={website}
+          value={shortLink(website)}
           onPress={() => openWebPage(website)}
         />
       ) : null}

@@ -1,3 +1,4 @@
+import {formatPhone} from '@village/contract/validation/phone';
 import {villageProfileSchema} from '@village/contract/villages/schemas';
 import type {VillageProfile} from '@village/contract/villages/village';
 
@@ -17,7 +18,10 @@ export function VillageFormScreen() {
   const t = useVillageTexts();
   const go = useGo();
   const village = useVillage();
-  const profile: VillageProfile = village;
+  const profile: VillageProfile = {
+    ...village,
+    townHallPhone: village.townHallPhone && formatPhone(village.townHallPhone),
+  };
   const form = useApiForm({
     schema: villageProfileSchema,
     values: profile,

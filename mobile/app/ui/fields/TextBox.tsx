@@ -3,6 +3,7 @@ import {StyleSheet, View, type TextInput} from 'react-native';
 
 import {useUiTexts} from '../../locales/ui';
 import {space, typography} from '../../styles/theme';
+import {useTextScale} from '../../styles/useTextScale';
 import {BareInput} from '../BareInput';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
@@ -32,6 +33,7 @@ interface Props extends FrameProps, TextOptions {
 }
 
 const COUNTED_FROM = 0.8;
+const MULTILINE_HEIGHT = 132;
 
 export function TextBox({
   label,
@@ -53,6 +55,7 @@ export function TextBox({
   const [isRevealed, setIsRevealed] = useState(false);
   const isSecret = kind === 'password' || kind === 'newPassword';
   const length = [...input.value.trim()].length;
+  const minHeight = MULTILINE_HEIGHT * useTextScale();
   const note = error ?? hint;
   const counter = length >= maxLength * COUNTED_FROM && (
     <Text variant="secondary" tone={length > maxLength ? 'danger' : 'muted'}>
@@ -84,7 +87,10 @@ export function TextBox({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[input.multiline && styles.multiline, tall && styles.tall]}
+          style={[
+            input.multiline && [styles.multiline, {minHeight}],
+            tall && styles.tall,
+          ]}
         />
         {unit ? <Text tone="muted">{unit}</Text> : null}
         {isSecret && (
@@ -103,7 +109,6 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   multiline: {
-    minHeight: 132,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },

@@ -1,5 +1,6 @@
 import type {VillageEvent} from '@village/contract/events/event';
 
+import {capitalise} from '../../../common/format';
 import {useFormat} from '../../../common/useFormat';
 import {useVillage} from '../../../common/useVillage';
 import {useAgendaTexts} from '../../../locales/agenda';
@@ -38,7 +39,7 @@ export function EventDetails({event}: {event: VillageEvent}) {
       <Card variant="detail">
         <LabelValue
           label={t('when')}
-          value={format.span(event.startAt, event.endAt)}
+          value={capitalise(format.span(event.startAt, event.endAt))}
           bold
         />
         {place !== '' && <LabelValue label={t('where')} value={place} />}

@@ -8,6 +8,7 @@ import {copyText} from '../../../services/device/clipboard';
 import {callNumber} from '../../../services/device/dialer';
 import {writeEmail} from '../../../services/device/mail';
 import {space} from '../../../styles/theme';
+import {useIsCramped} from '../../../styles/useIsCramped';
 import {LabelValue} from '../../../ui/LabelValue';
 import {Text} from '../../../ui/Text';
 import {TextLink} from '../../../ui/TextLink';
@@ -17,6 +18,7 @@ import type {SectionProps} from './sectionProps';
 
 export function ContactRows({entry}: SectionProps) {
   const t = useEntryTexts();
+  const isCramped = useIsCramped();
   const {address, phone, email, website, socialLinks} = entry;
   const village = useVillage();
 
@@ -35,7 +37,7 @@ export function ContactRows({entry}: SectionProps) {
     <>
       {address !== '' && (
         <LabelValue label={t('address')} value={address}>
-          <View style={styles.copy}>
+          <View style={!isCramped && styles.copy}>
             <TextLink
               label={t('copyAddress')}
               onPress={() => copyText(fullAddress(address, village))}

@@ -8,6 +8,7 @@ import {View} from 'react-native';
 
 import {useReviewTexts} from '../../../locales/importReview';
 import {ChoiceRow} from '../../../ui/ChoiceRow';
+import {Excerpt} from '../../../ui/Excerpt';
 import type {Option} from '../../../ui/fields/option';
 import {SelectInput} from '../../../ui/fields/SelectInput';
 import {Notice} from '../../../ui/Notice';
@@ -46,12 +47,12 @@ export function FileChoices({draft, choices, preview, onChoose}: Props) {
           </Text>
         )}
         {unused.length > 0 && (
-          <Text variant="secondary" numberOfLines={2}>
+          <Excerpt>
             {t('unusedColumns', {
               count: unused.length,
               headers: unused.map(({header}) => header).join(', '),
             })}
-          </Text>
+          </Excerpt>
         )}
       </View>
       {preview?.remarks.map(remark => (

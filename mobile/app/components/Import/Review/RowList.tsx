@@ -61,8 +61,8 @@ export function RowList({
             </ChipRow>
           )}
           {tickable.length > 0 && (
-            <View style={layout.row}>
-              <Text variant="secondary" style={layout.fill}>
+            <View style={layout.spread}>
+              <Text variant="secondary" style={layout.shrink}>
                 {t('untickHelp')}
               </Text>
               <TextLink

@@ -9,6 +9,7 @@ import {WriteButton} from '../../../common/WriteButton';
 import {useModerationTexts} from '../../../locales/moderation';
 import {layout} from '../../../styles/layout';
 import {Button} from '../../../ui/Button';
+import {ButtonRow} from '../../../ui/ButtonRow';
 import {HideSheet} from '../HideSheet';
 import {useBarAction} from '../useBarAction';
 import {useRestoreAction} from '../useRestoreAction';
@@ -27,24 +28,23 @@ export function ReviewActions({entry, isWaiting}: Props) {
   const bar = useBarAction(author?.id ?? '');
 
   return (
-    <View style={layout.wrap}>
-      {isWaiting && (
-        <WriteButton
-          compact
-          label={t(hidden ? 'keepHidden' : 'hide')}
-          onPress={() => setIsHiding(true)}
+    <View style={layout.stack}>
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t(hidden ? 'restore' : 'keep')}
+          disabled={restore.disabled}
+          onPress={restore.onPress}
         />
-      )}
-      <Button
-        compact
-        variant="outline"
-        label={t(hidden ? 'restore' : 'keep')}
-        disabled={restore.disabled}
-        onPress={restore.onPress}
-      />
+        {isWaiting && (
+          <WriteButton
+            label={t(hidden ? 'keepHidden' : 'hide')}
+            onPress={() => setIsHiding(true)}
+          />
+        )}
+      </ButtonRow>
       {author && !author.barred && (
         <Button
-          compact
           variant="text"
           icon={bar.icon}
           label={bar.label}

@@ -4,6 +4,7 @@ import {useNeighbourTexts} from '../../../locales/neighbours';
 import {useWrite} from '../../../services/api/useWrite';
 import type {Tone} from '../../../styles/theme';
 import {Button} from '../../../ui/Button';
+import {ButtonRow} from '../../../ui/ButtonRow';
 import {useConfirm} from '../../../ui/useConfirm';
 import {useVillageWords} from '../useVillageWords';
 import {VillageCard} from '../VillageCard';
@@ -48,7 +49,16 @@ export function LinkCard({link}: {link: VillageLink}) {
       subtitle={words.whereabouts(link)}
       status={status === 'none' ? null : {text: t(status), tone}}
       footer={
-        <>
+        <ButtonRow>
+          {withdraw && (
+            <Button
+              label={t(withdraw)}
+              accessibilityLabel={`${t(withdraw)}, ${name}`}
+              variant={status === 'received' ? 'outline' : 'text'}
+              disabled={refusal.disabled}
+              onPress={withdrawConsent}
+            />
+          )}
           {give && (
             <Button
               label={t(give)}
@@ -58,16 +68,7 @@ export function LinkCard({link}: {link: VillageLink}) {
               onPress={() => consent.send(call)}
             />
           )}
-          {withdraw && (
-            <Button
-              label={t(withdraw)}
-              accessibilityLabel={`${t(withdraw)}, ${name}`}
-              variant="text"
-              disabled={refusal.disabled}
-              onPress={withdrawConsent}
-            />
-          )}
-        </>
+        </ButtonRow>
       }
     />
   );
