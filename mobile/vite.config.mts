@@ -6,6 +6,7 @@ import {defineConfig} from 'vite';
 import {appIcons} from './web/plugins/appIcons.mjs';
 import {iconFont} from './web/plugins/iconFont.mjs';
 import {precompress} from './web/plugins/precompress.mjs';
+import {preloadChunk} from './web/plugins/preloadChunk.mjs';
 import {serviceWorker} from './web/plugins/serviceWorker.mjs';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
@@ -16,8 +17,14 @@ const paperSource = join(
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
-/** Most screens use these; apart, each would cost a request for a few hundred bytes. */
-const SHARED_PARTS = /mobile[\\/]app[\\/](ui|common)[\\/][^\\/]+$/;
+/**
+ * The tabs that a link most often opens, and the parts that most screens use.
+ * Apart, they would be dozens of small files, fetched six at a time.
+ */
+const FIRST_SCREENS = [
+  /[\\/](Home|Directory)Screen\.tsx$/,
+  /mobile[\\/]app[\\/](ui|common)[\\/][^\\/]+$/,
+];
 
 export default defineConfig({
   root: here('.'),
@@ -41,6 +48,7 @@ export default defineConfig({
   plugins: [
     iconFont([here('app'), here('../contract/src'), paperSource]),
     appIcons(here('assets/icon.svg')),
+    preloadChunk('first'),
     precompress(),
     serviceWorker(here('web/serviceWorker.ts')),
   ],
@@ -58,7 +66,10 @@ export default defineConfig({
         codeSplitting: {
           groups: [
             {name: 'start', tags: ['$initial'], priority: 1},
-            {name: 'shared', test: SHARED_PARTS},
+            {
+              name: 'first',
+              test: id => FIRST_SCREENS.some(path => path.test(id)),
+            },
           ],
         },
       },

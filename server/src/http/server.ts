@@ -1,6 +1,4 @@
-import jwt from '@fastify/jwt';
-import multipart from '@fastify/multipart';
-import Fastify, {type FastifyInstance} from 'fastify';
+import type {FastifyInstance} from 'fastify';
 
 import type {Context} from '../context';
 import {features} from '../features';
@@ -29,6 +27,8 @@ function acceptJson(app: FastifyInstance): void {
 }
 
 export async function buildServer(context: Context): Promise<Api> {
+  // Loaded here, so that the commands that serve nothing start without it.
+  const {default: Fastify} = await import('fastify');
   const app = Fastify({
     bodyLimit: JSON_BODY_LIMIT,
     trustProxy: context.settings.trustProxy,
@@ -39,8 +39,8 @@ export async function buildServer(context: Context): Promise<Api> {
   });
   app.setErrorHandler<Error>(sendFailure);
   acceptJson(app);
-  await app.register(jwt, {secret: context.secret.value});
-  await app.register(multipart);
+  await app.register(import('@fastify/jwt'), {secret: context.secret.value});
+  await app.register(import('@fastify/multipart'));
 
   const api = new Api(app, context);
   for (const feature of features) {

@@ -7,7 +7,7 @@ import {photoIdOf} from '../photos/links';
 import {photosOf} from '../posts/present';
 import {findPost, isCurrent, targetOf} from '../posts/store';
 import type {ReportRow} from '../posts/tables';
-import {originOf} from '../web/webApp';
+import {originOf} from '../web/origin';
 import {printPoster} from './poster';
 import {reportKey} from './rows';
 

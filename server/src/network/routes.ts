@@ -3,7 +3,7 @@ import {networkQuerySchema} from '@village/contract/network/schemas';
 import type {Context} from '../context';
 import type {Api} from '../http/api';
 import type {VillageRecord} from '../villages/lookup';
-import {originOf} from '../web/webApp';
+import {originOf} from '../web/origin';
 import {printAppSheet} from './appSheet';
 import {bustleOf} from './bustle';
 import {outsideVillagesOf} from './outside';

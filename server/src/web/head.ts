@@ -1,3 +1,4 @@
+import {API_PREFIX} from '@village/contract/api';
 import escapeHtml from 'escape-html';
 
 import type {Preview} from '../feature';
@@ -9,12 +10,36 @@ const DESCRIPTION_LENGTH = 200;
 interface Page {
   settings: Settings;
   origin: string;
+  path: string;
   village?: VillageRecord;
   preview?: Preview;
 }
 
+/** What the screen at each path under a village reads at once, the same for everyone. */
+const FIRST_READS = new Map([
+  ['', '/home'],
+  ['directory', '/entries'],
+]);
+
+/** These replies then travel while the script does, instead of one by one after it. */
+function preloadsOf({slug}: VillageRecord, path: string): string[] {
+  const screen = path.replace(/^\/[^/?]+\/?|\?.*/g, '');
+  return ['', FIRST_READS.get(screen)]
+    .filter(read => read !== undefined)
+    .map(
+      read =>
+        `<link rel="preload" as="fetch" crossorigin href="${API_PREFIX}/villages/${slug}${read}">`,
+    );
+}
+
 /** The title and tags that a messaging app reads without running the page. */
-export function headOf({settings, origin, village, preview}: Page): string {
+export function headOf({
+  settings,
+  origin,
+  path,
+  village,
+  preview,
+}: Page): string {
   const siteName = village?.name ?? 'Village';
   const title = preview?.title ?? siteName;
   const description = [...(preview?.description ?? village?.welcome ?? '')]
@@ -40,6 +65,7 @@ export function headOf({settings, origin, village, preview}: Page): string {
     village
       ? `<link rel="manifest" href="/${village.slug}/manifest.webmanifest">`
       : '',
+    ...(village ? preloadsOf(village, path) : []),
   ].join('');
 }
 

@@ -1,8 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {join, sep} from 'node:path';
 
-import staticFiles from '@fastify/static';
-import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {FastifyInstance} from 'fastify';
 
 import type {Context} from '../context';
 import {notFound} from '../http/refusals';
@@ -10,15 +9,8 @@ import {FileReply, bodyFor} from '../http/replies';
 import type {Settings} from '../settings';
 import {requireVillage} from '../villages/store';
 import {headOf, manifestOf} from './head';
+import {originOf} from './origin';
 import {describePath} from './previews';
-
-/** The site's address as this visitor reaches it. Never for an e-mail or a public shared reply. */
-export function originOf(
-  {publicUrl}: Settings,
-  request: FastifyRequest,
-): string {
-  return publicUrl ?? `${request.protocol}://${request.host}`;
-}
 
 function pageHeaders({sentryDsn}: Settings): Record<string, string> {
   const policy = [
@@ -44,7 +36,7 @@ export async function serveWebApp(
 ): Promise<void> {
   const {settings} = context;
 
-  await app.register(staticFiles, {
+  await app.register(import('@fastify/static'), {
     root: settings.webDir,
     wildcard: false,
     index: false,
@@ -83,6 +75,7 @@ export async function serveWebApp(
     const head = headOf({
       settings,
       origin: originOf(settings, request),
+      path: request.url,
       ...described,
     });
     const html = Buffer.from(page.replace('<!--head-->', () => head));

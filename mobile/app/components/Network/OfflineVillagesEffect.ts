@@ -29,12 +29,14 @@ export function OfflineVillagesEffect(): null {
   const home = useHomeSlug();
   const [followed] = usePreference(followedVillages);
   const isOffline = useIsOffline();
+  // As text, so that the same villages in a new array are not saved a second time.
+  const slugs = home && [...new Set([home, ...followed])].join();
 
   useEffect(() => {
-    if (home && !isOffline) {
-      save([home, ...followed]);
+    if (slugs && !isOffline) {
+      save(slugs.split(','));
     }
-  }, [home, followed, isOffline]);
+  }, [slugs, isOffline]);
 
   return null;
 }
