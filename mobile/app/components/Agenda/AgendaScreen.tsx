@@ -5,6 +5,7 @@ import {useNow} from '../../common/useNow';
 import {useVillage} from '../../common/useVillage';
 import {WriteFab} from '../../common/WriteFab';
 import {useAgendaTexts} from '../../locales/agenda';
+import type {TabProps} from '../../navigation/feature';
 import {useGo} from '../../navigation/useGo';
 import {EmptyState} from '../../ui/EmptyState';
 import {Screen} from '../../ui/Screen';
@@ -14,13 +15,13 @@ import {EventCard} from './EventCard';
 import {SubscribeButton} from './SubscribeButton';
 import {useAgenda} from './useAgenda';
 
-export function AgendaScreen() {
+export function AgendaScreen(params: TabProps<'Agenda'>) {
   const t = useAgendaTexts();
   const go = useGo();
   const format = useFormat(useVillage().clock);
   const now = useNow();
   const {canPublish} = useRole();
-  const agenda = useAgenda();
+  const agenda = useAgenda(params);
   const {past, category} = agenda.filters;
   const emptiness = category ? 'noneInCategory' : past ? 'noPast' : 'empty';
 

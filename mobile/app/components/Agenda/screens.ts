@@ -1,6 +1,9 @@
 import type {Feature} from '../../navigation/feature';
 
 declare module '../../navigation/feature' {
+  interface TabParams {
+    Agenda: {when?: 'upcoming' | 'past'};
+  }
   interface ScreenParams {
     Event: {id: string};
     ManagedEvents: {entryId?: string};

@@ -3,6 +3,8 @@ import {useState} from 'react';
 
 import {useNow} from '../../common/useNow';
 import {useVillage} from '../../common/useVillage';
+import type {TabProps} from '../../navigation/feature';
+import {useArrival} from '../../navigation/useArrival';
 import {usePages} from '../../services/api/usePages';
 
 interface Filters {
@@ -11,14 +13,17 @@ interface Filters {
   category: string | null;
 }
 
-export function useAgenda() {
+const filtersOf = ({when}: TabProps<'Agenda'>): Filters => ({
+  past: when === 'past',
+  nearby: false,
+  category: null,
+});
+
+export function useAgenda(params: TabProps<'Agenda'>) {
   const {clock, neighbours} = useVillage();
   const now = useNow();
-  const [filters, setFilters] = useState<Filters>({
-    past: false,
-    nearby: false,
-    category: null,
-  });
+  const [filters, setFilters] = useState(filtersOf(params));
+  useArrival(params, !!params.when, () => setFilters(filtersOf(params)));
   const {past, nearby, category} = filters;
   const reading = usePages('GET /villages/:slug/events', {
     query: {

@@ -1,6 +1,7 @@
 import {useCallback, useState} from 'react';
 
 import type {TabProps} from '../../navigation/feature';
+import {useArrival} from '../../navigation/useArrival';
 import {NO_NARROWING, type ChangeFilters, type Filters} from './filters';
 
 type Params = TabProps<'Directory'>;
@@ -17,26 +18,17 @@ function filtersOf({kind, q = '', open, favourites}: Params): Filters {
   };
 }
 
-/**
- * The tab's filters. A link or a shortcut that asks for any starts them afresh
- * and counts as a new `arrival`; a plain return to the tab keeps them.
- */
 export function useFilters(params: Params) {
   const [filters, setFilters] = useState(() => filtersOf(params));
-  const [seen, setSeen] = useState({params, arrival: 0});
-
-  if (seen.params !== params) {
-    const {kind, q, focus, open, favourites} = params;
-    const isAsking = [kind, q, focus, open, favourites].some(Boolean);
-    setSeen({params, arrival: seen.arrival + Number(isAsking)});
-    if (isAsking) {
-      setFilters(filtersOf(params));
-    }
-  }
+  const {kind, q, focus, open, favourites} = params;
+  const isAsking = [kind, q, focus, open, favourites].some(Boolean);
+  const arrival = useArrival(params, isAsking, () =>
+    setFilters(filtersOf(params)),
+  );
 
   const change: ChangeFilters = useCallback(
     changes => setFilters(before => ({...before, ...changes})),
     [],
   );
-  return {filters, change, arrival: seen.arrival};
+  return {filters, change, arrival};
 }

@@ -60,7 +60,10 @@ export function HomeSections({home}: {home: Home}) {
       {events.length > 0 && (
         <Section
           title={t('comingUp')}
-          action={{label: t('agenda'), onPress: () => go.tab('Agenda')}}>
+          action={{
+            label: t('agenda'),
+            onPress: () => go.tab('Agenda', {when: 'upcoming'}),
+          }}>
           {events.map(event => (
             <EventCard key={event.id} event={event} />
           ))}

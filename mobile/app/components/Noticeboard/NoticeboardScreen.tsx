@@ -26,7 +26,7 @@ export function NoticeboardScreen(params: TabProps<'Noticeboard'>) {
   const go = useGo();
   const user = useUser();
   const isCramped = useIsCramped();
-  const {type, query, show, search} = useSection(params);
+  const {type, query, arrival, show, search} = useSection(params);
   const settledQuery = useDeferredValue(query);
   const startPost = useStartPost(type);
   const List = type === 'lostfound' ? ReportList : AdList;
@@ -61,7 +61,7 @@ export function NoticeboardScreen(params: TabProps<'Noticeboard'>) {
         </>
       }
       fab={<WriteFab label={t(`${type}Add`)} onPress={startPost} />}>
-      <List query={settledQuery} />
+      <List key={arrival} query={settledQuery} />
     </Screen>
   );
 }
