@@ -77,6 +77,9 @@ declare module '../api' {
       query: PageQuery;
       reply: Page<HiddenItem>;
     };
+    'GET /villages/:slug/hidden-items/:itemType/:itemId': {
+      reply: Pick<HiddenItem, 'reason'>;
+    };
     'PUT /villages/:slug/hidden-items/:itemType/:itemId': {
       body: Pick<Decision, 'reason'>;
       reply: void;

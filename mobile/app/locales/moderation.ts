@@ -25,6 +25,11 @@ export const useModerationTexts = defineTexts('moderation', {
     fr: 'Son auteur sera prévenu, avec ce motif.',
     en: 'Its author will be told, with this reason.',
   },
+  hiddenBecause: {fr: 'Masqué : {{reason}}', en: 'Hidden: {{reason}}'},
+  hiddenEffect: {
+    fr: 'Les habitants ne voient plus ce contenu. La mairie peut le rétablir.',
+    en: 'Residents no longer see this content. The town hall can restore it.',
+  },
   wasHidden: {fr: 'Le contenu est masqué.', en: 'The content is hidden.'},
   keepHidden: {fr: 'Laisser masqué', en: 'Keep hidden'},
   keep: {fr: 'Laisser en ligne', en: 'Leave it up'},

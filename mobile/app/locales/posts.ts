@@ -21,10 +21,6 @@ export const usePostTexts = defineTexts('posts', {
     fr: 'Cette annonce n’apparaît plus dans la liste.',
     en: 'This post is no longer in the list.',
   },
-  hiddenWhy: {
-    fr: 'Seuls son auteur et la mairie voient cette annonce. La mairie peut la rétablir.',
-    en: 'Only its author and the town hall can see this post. The town hall can restore it.',
-  },
   renew: {fr: 'Prolonger de {{days}} jours', en: 'Renew for {{days}} days'},
   renewed: {fr: 'Annonce prolongée', en: 'Post renewed'},
   deleteTitle: {fr: 'Supprimer cette annonce ?', en: 'Delete this post?'},

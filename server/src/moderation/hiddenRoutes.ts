@@ -6,7 +6,7 @@ import type {Context} from '../context';
 import {pageOf} from '../db/paging';
 import {writeVillage} from '../db/write';
 import type {Api} from '../http/api';
-import {found} from '../http/refusals';
+import {found, notFound} from '../http/refusals';
 import {findSubject} from './findSubject';
 import {decide} from './hiding';
 import {withItems} from './review';
@@ -47,6 +47,28 @@ export function hiddenRoutes(api: Api, context: Context): void {
         cursor,
       });
       return {...page, items: await withItems(context, page.items)};
+    },
+  );
+
+  api.route(
+    'GET /villages/:slug/hidden-items/:itemType/:itemId',
+    {
+      summary:
+        'Tells a hidden item’s author, or the operator, why it is hidden',
+      access: 'user',
+    },
+    async ({params, caller}) => {
+      const {key, item} = found(await findSubject(db, params.slug, params));
+      if (!caller.isOperator && item.ownerId !== caller.id) {
+        throw notFound();
+      }
+      return found(
+        await db
+          .selectFrom('hiddenItems')
+          .select('reason')
+          .where(eb => eb.and(key))
+          .executeTakeFirst(),
+      );
     },
   );
 

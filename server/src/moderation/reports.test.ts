@@ -201,6 +201,16 @@ describe('the operator', () => {
     ]);
   });
 
+  it('gives the reason to the author alone, for as long as the item is hidden', async () => {
+    const {village, operator, owner, hiding} = await anAdvert();
+    await operator.put(hiding, {reason: 'Vente interdite'});
+    expect((await owner.get(hiding)).body).toEqual({reason: 'Vente interdite'});
+    expect(await statusOf((await village.resident()).get(hiding))).toBe(404);
+
+    await operator.delete(hiding);
+    expect(await statusOf(owner.get(hiding))).toBe(404);
+  });
+
   it('closes the reports by setting a post’s status too', async () => {
     const {village, operator, ad, about, waiting} = await anAdvert();
     await reportBy(3, village, about);

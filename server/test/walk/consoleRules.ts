@@ -55,6 +55,10 @@ export const CONSOLE_RULES = {
   'PATCH ~/reports/:id': on('report', OPERATOR, {hidden: true}),
   'DELETE ~/reports/:id': on('report', OPERATOR),
   'GET ~/hidden-items': operator(),
+  'GET ~/hidden-items/:itemType/:itemId': {
+    allows: AUTHOR_OR_OPERATOR,
+    params: {itemType: 'classified', itemId: ref(hiddenOne('classified'))},
+  },
   'PUT ~/hidden-items/:itemType/:itemId': eachItem(type => type, {}),
   'DELETE ~/hidden-items/:itemType/:itemId': eachItem(hiddenOne),
   'GET ~/bars': operator(),

@@ -2,12 +2,11 @@ import type {Announcement} from '@village/contract/announcements/announcement';
 
 import {useFormat} from '../../common/useFormat';
 import {useVillage} from '../../common/useVillage';
-import {usePublicationTexts} from '../../locales/publications';
 import {Card} from '../../ui/Card';
-import {Notice} from '../../ui/Notice';
 import {Text} from '../../ui/Text';
 import {Thumb} from '../../ui/Thumb';
 import {ThumbCard} from '../../ui/ThumbCard';
+import {HiddenNotice} from '../Moderation/HiddenNotice';
 import {useAuthorLink} from '../Publications/useAuthorLink';
 
 export function AnnouncementDetails({
@@ -15,14 +14,13 @@ export function AnnouncementDetails({
 }: {
   announcement: Announcement;
 }) {
-  const t = usePublicationTexts();
   const format = useFormat(useVillage().clock);
   const author = useAuthorLink(announcement);
 
   return (
     <>
       {announcement.status === 'hidden' && (
-        <Notice tone="danger" icon="eye-off-outline" message={t('hidden')} />
+        <HiddenNotice itemType="announcement" itemId={announcement.id} />
       )}
       <Card variant="detail">
         <Text variant="headline" heading={2}>

@@ -6,6 +6,7 @@ import {Card} from '../../ui/Card';
 import {Text} from '../../ui/Text';
 import {ThumbCard} from '../../ui/ThumbCard';
 import {EntryThumb} from '../Directory/EntryThumb';
+import {HiddenNotice} from '../Moderation/HiddenNotice';
 import {DealCode} from './DealCode';
 import {useDealStatus} from './useDealStatus';
 
@@ -16,6 +17,9 @@ export function DealDetails({deal}: {deal: Deal}) {
 
   return (
     <>
+      {deal.status === 'hidden' && (
+        <HiddenNotice itemType="deal" itemId={deal.id} />
+      )}
       <Card variant="detail">
         <Text variant="headline" heading={2}>
           {deal.title}

@@ -7,6 +7,7 @@ import {ChipRow} from '../../ui/ChipRow';
 import {Notice} from '../../ui/Notice';
 import {PhotoPager} from '../../ui/PhotoPager';
 import {Text} from '../../ui/Text';
+import {HiddenNotice} from '../Moderation/HiddenNotice';
 import {iconOf} from './postTypes';
 import {RenewButton} from './RenewButton';
 import {usePostStatus} from './usePostStatus';
@@ -20,7 +21,7 @@ interface Props {
   news?: string | false;
 }
 
-const TONES = {resolved: 'success', expired: 'info', hidden: 'danger'} as const;
+const TONES = {resolved: 'success', expired: 'info'} as const;
 
 /** The top of a post's page: its state when it is not current, its photos and its text. */
 export function PostSummary({post, tags, facts, news}: Props) {
@@ -28,9 +29,13 @@ export function PostSummary({post, tags, facts, news}: Props) {
   const {state, label, age, isRenewable} = usePostStatus(post);
   return (
     <>
-      {state === 'current' ? (
-        isRenewable && <Notice icon="clock-outline" message={label} />
-      ) : (
+      {state === 'current' && isRenewable && (
+        <Notice icon="clock-outline" message={label} />
+      )}
+      {state === 'hidden' && (
+        <HiddenNotice itemType={post.type} itemId={post.id} />
+      )}
+      {(state === 'resolved' || state === 'expired') && (
         <Notice tone={TONES[state]} title={label} message={t(`${state}Why`)} />
       )}
       {isRenewable && <RenewButton post={post} />}

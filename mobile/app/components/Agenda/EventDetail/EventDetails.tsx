@@ -9,6 +9,7 @@ import {LabelValue} from '../../../ui/LabelValue';
 import {PhotoPager} from '../../../ui/PhotoPager';
 import {Text} from '../../../ui/Text';
 import {Thumb} from '../../../ui/Thumb';
+import {HiddenNotice} from '../../Moderation/HiddenNotice';
 import {useAuthorLink} from '../../Publications/useAuthorLink';
 import {useEventStatus} from '../useEventStatus';
 import {EventActions} from './EventActions';
@@ -22,6 +23,9 @@ export function EventDetails({event}: {event: VillageEvent}) {
 
   return (
     <>
+      {event.status === 'hidden' && (
+        <HiddenNotice itemType="event" itemId={event.id} />
+      )}
       {imageUrl ? (
         <PhotoPager urls={[imageUrl]} icon="calendar-star" label={title} />
       ) : (
