@@ -22,7 +22,6 @@ export const FOOD: Listing[] = [
     address: '14 Grande Rue',
     phone: '02 61 91 00 02',
     hours: 'Mo-Sa 08:30-12:30,15:00-19:30; Su 09:00-12:30',
-    trade: 'Épicerie, dépôt de pain',
     closure: {from: dayIn(-2), until: dayIn(12)},
   },
   {

@@ -4,10 +4,10 @@ export const PONT_DES_SAULES: Listing[] = [
   {
     name: 'Au Bon Levain',
     category: 'bakery',
-    description: 'Pain bio, brioches et sandwichs. Ouvert le lundi.',
+    description: 'Pain bio, brioches et sandwichs. Ouvert tous les jours.',
     address: '7 rue du Pont',
     phone: '02 61 91 10 01',
-    hours: 'Mo,Tu,Th-Su 06:30-19:00; We 06:30-13:00',
+    hours: 'Mo-Su 06:30-19:00',
   },
   {
     name: 'Pharmacie des Saules',

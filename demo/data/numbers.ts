@@ -3,7 +3,7 @@ import type {
   NumberInput,
 } from '@village/contract/numbers/number';
 
-import {instantIn} from '../../e2e/support/days';
+import {dayIn} from '../../e2e/support/days';
 
 type DemoNumber = Partial<NumberInput> &
   Pick<NumberInput, 'label' | 'phone'> & {group: keyof typeof NUMBER_GROUPS};
@@ -14,8 +14,8 @@ export const NUMBERS: DemoNumber[] = [
     label: 'Pharmacie de garde',
     phone: '02 61 91 10 02',
     note: 'Pharmacie des Saules, à Pont-des-Saules',
-    validFrom: instantIn(-2),
-    validTo: instantIn(5),
+    validFrom: `${dayIn(-2)}T08:00:00Z`,
+    validTo: `${dayIn(5)}T08:00:00Z`,
   },
   {
     group: 'health',

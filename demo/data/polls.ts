@@ -1,6 +1,6 @@
 import type {PollInput} from '@village/contract/polls/poll';
 
-import {instantIn} from '../../e2e/support/days';
+import {dayIn} from '../../e2e/support/days';
 import type {PersonId} from './people';
 
 interface DemoPoll extends Omit<PollInput, 'options'> {
@@ -10,8 +10,8 @@ interface DemoPoll extends Omit<PollInput, 'options'> {
 export const POLLS: DemoPoll[] = [
   {
     question: 'Quel jour pour le marché du soir ?',
-    opensAt: instantIn(-40),
-    closesAt: instantIn(-12),
+    opensAt: `${dayIn(-40)}T08:00:00Z`,
+    closesAt: `${dayIn(-12)}T18:00:00Z`,
     answers: [
       {label: 'Le mercredi', voters: ['odette', 'president']},
       {label: 'Le jeudi', voters: ['bernard', 'paul', 'ines']},
@@ -23,8 +23,8 @@ export const POLLS: DemoPoll[] = [
   },
   {
     question: 'Que faire du pré derrière le lavoir ?',
-    opensAt: instantIn(-4),
-    closesAt: instantIn(17),
+    opensAt: `${dayIn(-4)}T08:00:00Z`,
+    closesAt: `${dayIn(17)}T18:00:00Z`,
     answers: [
       {label: 'Une aire de jeux', voters: ['chloe', 'karim', 'lucie', 'hugo']},
       {label: 'Un verger partagé', voters: ['ines', 'odette', 'paul']},

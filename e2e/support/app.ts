@@ -2,6 +2,11 @@ import type {Page} from '@playwright/test';
 import type {Credentials, Session} from '@village/contract/accounts/user';
 import sharp from 'sharp';
 
+// The page's globals, which Node's types lack.
+declare const localStorage: object;
+declare const navigator: object;
+declare function dispatchEvent(event: Event): boolean;
+
 /** Leaves in the browser what signing in would, before the app starts. */
 export async function signInDevice(
   page: Page,
