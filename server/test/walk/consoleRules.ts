@@ -15,7 +15,9 @@ const operator = (parts = {}) => ({allows: OPERATOR, ...parts});
 /** What it names is no record of the village, so a neighbour may do the same in their own. */
 const ofAnyVillage = parts => operator({...parts, suitsAnyVillage: true});
 const slugOf = name => ref(name, village => village.slug);
-const token = ref('invitation', invitation => invitation.token);
+const tokens = ['invitation', 'operatorInvitation'].map(name => ({
+  token: ref(name, invitation => invitation.token),
+}));
 const target = ref('neighbourEntry', entry => `entry:${entry.id}`);
 const terms = {page: 'terms'};
 const barred = {params: {userId: ref('resident')}};
@@ -89,8 +91,8 @@ export const CONSOLE_RULES = {
     on('invitation', MANAGERS),
     on('operatorInvitation', OPERATOR),
   ],
-  'GET ~/offer': {allows: EVERYONE, query: {token}},
-  'POST ~/offer/acceptance': {allows: SIGNED_IN, body: {token}},
+  'GET ~/offer': tokens.map(query => ({allows: EVERYONE, query})),
+  'POST ~/offer/acceptance': tokens.map(body => ({allows: SIGNED_IN, body})),
 
   'GET ~/pushes': operator(),
   'POST ~/pushes': operator({body: {...BODIES.pushes(), topic: alerts}}),
