@@ -46,9 +46,9 @@ test('a reply that depends on its reader is private', async () => {
   expect((await operator.get('entries')).headers['cache-control']).toContain(
     'public',
   );
-  expect(
-    (await operator.get('managed-entries')).headers['cache-control'],
-  ).toContain('private');
+  expect((await operator.get('managed-entries')).headers['cache-control']).toBe(
+    'private, no-store',
+  );
   expect((await guest.get('managed-entries')).status).toBe(401);
 });
 

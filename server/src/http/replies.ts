@@ -8,7 +8,8 @@ const WORTH_COMPRESSING = 1024;
 const JSON_TYPE = 'application/json; charset=utf-8';
 const CACHE_CONTROL = {
   public: 'public, no-cache',
-  private: 'private, no-cache',
+  // A phone's or a browser's own cache would keep it on disk after sign-out.
+  private: 'private, no-store',
 };
 
 export type Audience = keyof typeof CACHE_CONTROL;
