@@ -1,5 +1,5 @@
 import type {ErrorBody} from '@village/contract/api';
-import {isAxiosError, isCancel} from 'axios';
+import {isAxiosError, isCancel, type AxiosError} from 'axios';
 
 import {useCommonTexts} from '../../locales/common';
 
@@ -33,6 +33,12 @@ export function ownError(code: 'unreachable' | 'timeout' | 'unexpected') {
   return new ApiError(0, {code, message: useCommonTexts.t(code)});
 }
 
+/** Android reports its own timeout as a network fault, so the clock tells. */
+function hasTimedOut({code, config}: AxiosError): boolean {
+  const {timeout, sentAt = Infinity} = config ?? {};
+  return code === 'ETIMEDOUT' || (!!timeout && Date.now() - sentAt >= timeout);
+}
+
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
@@ -45,7 +51,7 @@ export function toApiError(error: unknown): ApiError {
     return ownError('unexpected');
   }
   if (!error.response?.status) {
-    return ownError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+    return ownError(hasTimedOut(error) ? 'timeout' : 'unreachable');
   }
   const {status, data} = error.response;
   if (data?.code && data.message) {

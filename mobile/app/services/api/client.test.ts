@@ -1,12 +1,15 @@
 import {createServer} from 'node:http';
 
+import {resetGenericPassword} from 'react-native-keychain';
+
 import {
   aSession,
   answerWith,
   noSignal,
   refusal,
 } from '../../../test/scriptedServer';
-import {currentUser} from '../../auth/session';
+import {openSignIn} from '../../auth/openSignIn';
+import {currentUser, signOut} from '../../auth/session';
 import {store} from '../../redux/store';
 import {showToast} from '../../ui/showToast';
 import {loadTokens, saveTokens} from '../device/tokens';
@@ -16,6 +19,7 @@ import {keepSession} from './sessionTokens';
 import {showFailure} from './showFailure';
 import {uploadFile} from './uploadFile';
 
+jest.mock('../../auth/openSignIn');
 jest.mock('../../ui/showToast');
 jest.mock('../device/formPart');
 
@@ -102,6 +106,12 @@ test.each([
   expect((await loadTokens()).refreshToken).toBe('refresh-1');
 });
 
+test('a write refused with 401 leads to the sign-in screen', async () => {
+  answerWith(() => refusal(401));
+  await callApi('PATCH /me', {body: {}}).catch(showFailure);
+  expect(openSignIn).toHaveBeenCalledWith('SignIn');
+});
+
 test('a wrong password starts no refresh', async () => {
   const calls = answerWith(() => refusal(401));
   await expect(callApi('POST /auth/sign-in', {body: {}})).rejects.toThrow();
@@ -142,6 +152,26 @@ test('a silent server times out, with a toast that offers to retry', async () =>
       action: {label: 'Retry', onPress: retry},
     },
   );
+});
+
+test('Android’s timeout, which comes as a network fault, is a timeout', async () => {
+  jest.useFakeTimers();
+  const failingAfter = ms => {
+    answerWith(config => {
+      jest.advanceTimersByTime(ms);
+      return noSignal(config);
+    });
+    return callApi('GET /me').catch(cause => cause.code);
+  };
+  expect(await failingAfter(14_000)).toBe('unreachable');
+  expect(await failingAfter(15_000)).toBe('timeout');
+});
+
+test('a keychain that refuses to forget does not stop a sign-out', async () => {
+  answerWith(() => ({}));
+  resetGenericPassword.mockRejectedValueOnce(new Error('Keystore is busy'));
+  await signOut();
+  expect(currentUser()).toBeNull();
 });
 
 test('an upload times out only after 15 s without progress', async () => {

@@ -16,6 +16,7 @@ declare module 'axios' {
     isSecondTry?: boolean;
     /** Who was signed in when the call was made. */
     madeBy?: string;
+    sentAt?: number;
   }
 }
 
@@ -84,6 +85,7 @@ http.interceptors.request.use(async config => {
   }
   config.headers.set('Accept-Language', currentLanguage());
   config.headers.set('Authorization', token && `Bearer ${token}`);
+  config.sentAt = Date.now();
   return config;
 });
 

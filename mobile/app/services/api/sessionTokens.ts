@@ -67,7 +67,7 @@ export async function releaseTokens(): Promise<string | undefined> {
   await renewal?.catch(() => null);
   const refreshToken = await latestRefreshToken();
   held = Promise.resolve(null);
-  await clearTokens();
+  await clearTokens().catch(reportError);
   return refreshToken;
 }
 
@@ -98,7 +98,7 @@ async function renewOrExpire(renew: Renew): Promise<string | null> {
     return (await held)?.accessToken ?? null;
   }
   held = Promise.resolve(null);
-  await clearTokens();
+  await clearTokens().catch(reportError);
   expireAccount();
   return null;
 }

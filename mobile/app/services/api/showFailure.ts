@@ -1,3 +1,4 @@
+import {openSignIn} from '../../auth/openSignIn';
 import {useCommonTexts} from '../../locales/common';
 import {showToast} from '../../ui/showToast';
 import {ApiError, toApiError} from './ApiError';
@@ -9,6 +10,9 @@ export function showFailure(cause: unknown, retry?: () => void): void {
     reportError(cause);
   }
   const {status, message, fields} = toApiError(cause);
+  if (status === 401) {
+    openSignIn('SignIn');
+  }
   const mayPass = status === 0 || status >= 500;
   showToast(Object.values(fields ?? {})[0] ?? message, {
     tone: 'danger',

@@ -36,8 +36,6 @@ export async function uploadFile<Name extends WriteRoute>(
       route,
       {...options, body},
       {
-        // Axios does not recognise React Native's FormData by itself.
-        headers: {'Content-Type': 'multipart/form-data'},
         timeout: 0,
         signal: stall.signal,
         onUploadProgress: ({progress}) =>
