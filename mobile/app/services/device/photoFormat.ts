@@ -1,6 +1,4 @@
-import type {LocalFile} from './localFile';
-
-export const JPEG_QUALITY = 0.8;
+export const QUALITY = 0.8;
 
 const LONGEST_SIDE = 1600;
 
@@ -14,8 +12,4 @@ export function uploadSize({width, height}: Size): Size {
   const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height));
   const scaled = (side: number) => Math.max(1, Math.round(side * scale));
   return {width: scaled(width), height: scaled(height)};
-}
-
-export function jpegAt(uri: string): LocalFile {
-  return {uri, name: 'photo.jpg', type: 'image/jpeg'};
 }

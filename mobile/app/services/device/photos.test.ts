@@ -12,7 +12,7 @@ jest.mock('react-native-image-picker', () => ({
 }));
 // A 3000 by 4000 picture, whose saved copy is named after what was done to it.
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: {JPEG: 'jpeg'},
+  SaveFormat: {WEBP: 'webp'},
   ImageManipulator: {
     manipulate(uri, size = {width: 3000, height: 4000}) {
       return {
@@ -37,16 +37,16 @@ afterEach(() => {
   Platform.OS = 'ios';
 });
 
-test('gallery photos come back as small JPEGs, no more than asked for', async () => {
+test('gallery photos come back as small WebP files, no more than asked for', async () => {
   launchImageLibrary.mockResolvedValue({
     assets: ['a', 'b', 'c'].map(uri => ({uri})),
   });
   expect(await pickPhotos('gallery', 2)).toEqual({
     status: 'picked',
     photos: ['a', 'b'].map(name => ({
-      uri: `${name}-1200x1600.jpeg`,
-      name: 'photo.jpg',
-      type: 'image/jpeg',
+      uri: `${name}-1200x1600.webp`,
+      name: 'photo.webp',
+      type: 'image/webp',
     })),
   });
   expect(launchImageLibrary.mock.calls[0][0].selectionLimit).toBe(2);

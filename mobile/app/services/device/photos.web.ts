@@ -1,6 +1,6 @@
 import {chooseFiles} from './fileChooser';
 import type {LocalFile} from './localFile';
-import {JPEG_QUALITY, jpegAt, uploadSize} from './photoFormat';
+import {QUALITY, uploadSize} from './photoFormat';
 import type * as Phone from './photos';
 
 async function shrink(file: File): Promise<LocalFile> {
@@ -14,7 +14,8 @@ async function shrink(file: File): Promise<LocalFile> {
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, canvas.width, canvas.height);
   image.close();
-  return jpegAt(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
+  const type = 'image/jpeg';
+  return {uri: canvas.toDataURL(type, QUALITY), name: 'photo.jpg', type};
 }
 
 export const pickPhotos: typeof Phone.pickPhotos = async (source, limit) => {
