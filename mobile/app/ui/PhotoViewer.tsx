@@ -8,6 +8,7 @@ import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
 import {Pager} from './Pager';
 import {Picture} from './Picture';
+import {Zoomable} from './Zoomable';
 
 interface Props {
   urls: readonly string[];
@@ -38,7 +39,14 @@ export function PhotoViewer({urls, index, onClose}: Props) {
           firstIndex={index ?? 0}
           style={layout.fill}
           renderPhoto={(url, label) => (
-            <Picture url={url} alt={label} fit="contain" style={layout.fill} />
+            <Zoomable>
+              <Picture
+                url={url}
+                alt={label}
+                fit="contain"
+                style={layout.fill}
+              />
+            </Zoomable>
           )}
         />
       </View>
