@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {layout} from '../styles/layout';
 import {colors, space} from '../styles/theme';
+import {FormScroll} from './FormScroll';
 import {ScreenDefaults} from './ScreenDefaults';
 import {TopBar, type TopBarProps} from './TopBar';
 import {usePageTitle} from './usePageTitle';
@@ -69,10 +70,8 @@ export function Screen({
         ) : null}
         <View style={layout.fill}>
           {scroll ? (
-            <ScrollView
+            <FormScroll
               ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={[
                 column,
@@ -80,7 +79,7 @@ export function Screen({
                 fab ? layout.aboveFab : styles.end,
               ]}>
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View style={[layout.fill, column]}>{children}</View>
           )}

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useUiTexts} from '../locales/ui';
 import {layout} from '../styles/layout';
 import {colors, radius, space} from '../styles/theme';
 import {ConfirmHost} from './ConfirmHost';
+import {FormScroll} from './FormScroll';
 import {IconButton} from './IconButton';
 import {Overlay, type OverlayProps} from './Overlay';
 import {SlideUp} from './SlideUp';
@@ -54,12 +55,9 @@ export function Sheet({
         </View>
         {header ? <View style={styles.content}>{header}</View> : null}
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+          <FormScroll contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[styles.content, tall ? layout.fill : layout.shrink]}>
             {children}

@@ -1,6 +1,7 @@
 import type {Day} from '@village/contract/api';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
+import {startOfToday} from 'date-fns/startOfToday';
 
 import {formatDay} from '../../common/format';
 import {useLanguage} from '../../locales/useLanguage';
@@ -23,7 +24,8 @@ export function DayInput({
       {...rest}
       mode="date"
       text={value ? formatDay(value, 'full', language) : undefined}
-      date={onPhone(value) ?? onPhone(min) ?? onPhone(max) ?? new Date()}
+      // Not the present instant: Android's picker starts over when it changes.
+      date={onPhone(value) ?? onPhone(min) ?? onPhone(max) ?? startOfToday()}
       minimumDate={onPhone(min)}
       maximumDate={onPhone(max)}
       onChange={date => onChange(date && lightFormat(date, 'yyyy-MM-dd'))}

@@ -1,5 +1,7 @@
 import type {Day} from '@village/contract/api';
 
+import type {Focusable} from './useFocusable';
+
 /** What the phone's pickers and their browser twins share. */
 export interface MomentInputProps<Value> {
   /** Read aloud; the box shows only the value. */
@@ -9,7 +11,7 @@ export interface MomentInputProps<Value> {
   onChange: (value: Value | null) => void;
   invalid?: boolean;
   disabled?: boolean;
-  ref?: (focusable: {focus(): void} | null) => void;
+  ref?: (focusable: Focusable | null) => void;
 }
 
 export interface DayRange {

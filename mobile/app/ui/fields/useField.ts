@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {
   useController,
   type Control,
@@ -6,6 +7,7 @@ import {
 } from 'react-hook-form';
 
 import type {FrameProps} from './FieldFrame';
+import {useFocusable, type Focusable} from './useFocusable';
 
 export interface FieldProps<
   Values extends FieldValues,
@@ -22,7 +24,12 @@ export function useField<Values extends FieldValues, Output>(
   name: FieldPath<Values>,
 ) {
   const {field, fieldState} = useController({control, name});
-  const {onChange, onBlur, ref} = field;
+  const {onChange, onBlur, ref: register} = field;
+  const focusable = useFocusable();
+  const ref = useCallback(
+    (input: Focusable | null) => register(input && focusable(input)),
+    [focusable, register],
+  );
   const value: unknown = field.value ?? null;
   return {value, onChange, onBlur, ref, error: fieldState.error?.message};
 }
