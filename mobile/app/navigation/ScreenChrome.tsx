@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {Village} from '@village/contract/villages/village';
 import {useContext, useMemo, type ReactNode} from 'react';
 
@@ -5,6 +6,7 @@ import {useHomeSlug} from '../common/homeVillage';
 import {useIsOffline} from '../common/useIsOffline';
 import type {Reading} from '../services/api/reading';
 import {useRead} from '../services/api/useRead';
+import {CoveredContext} from '../ui/CoveredContext';
 import {ScreenDefaults} from '../ui/ScreenDefaults';
 import type {ScreenSpec} from './feature';
 import {OfflineBanner} from './OfflineBanner';
@@ -31,6 +33,7 @@ export function ScreenChrome({screen, savedAt, isTab, children}: Props) {
   const home = useHomeSlug();
   const isOffline = useIsOffline();
   const isBottom = useContext(BottomRouteContext) === routeKey;
+  const isCovered = !useIsFocused();
   const go = useGo();
 
   const defaults = useMemo(
@@ -54,7 +57,9 @@ export function ScreenChrome({screen, savedAt, isTab, children}: Props) {
 
   return (
     <VillageContext value={village ?? null}>
-      <ScreenDefaults value={defaults}>{children(reading)}</ScreenDefaults>
+      <CoveredContext value={isCovered}>
+        <ScreenDefaults value={defaults}>{children(reading)}</ScreenDefaults>
+      </CoveredContext>
     </VillageContext>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import {colors} from '../styles/theme';
+import {CoveredContext} from './CoveredContext';
 import {Toaster} from './Toaster';
 
 export interface OverlayProps {
@@ -29,6 +30,8 @@ export function Overlay({
   children,
   style,
 }: OverlayProps & {style?: StyleProp<ViewStyle>}) {
+  // A modal would stay above the screen that a link or a sign-in has opened.
+  const isCovered = useContext(CoveredContext);
   return (
     <Modal
       transparent
@@ -36,7 +39,7 @@ export function Overlay({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      visible={visible}
+      visible={visible && !isCovered}
       onRequestClose={onClose}
       onDismiss={onDismiss}>
       <View

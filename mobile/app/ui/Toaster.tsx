@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -20,12 +21,22 @@ export function Toaster() {
   // A toast outlives the sheet that it appeared in.
   useEffect(() => resumeToast, []);
   return (
-    <Toast
-      config={config}
-      type="message"
-      position="bottom"
-      swipeable={false}
-      bottomOffset={insets.bottom + sizes.bar + space.xl}
-    />
+    // The library avoids the keyboard on iOS only, and Android resizes nothing.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.layer}>
+        <Toast
+          avoidKeyboard={false}
+          config={config}
+          type="message"
+          position="bottom"
+          swipeable={false}
+          bottomOffset={insets.bottom + sizes.bar + space.xl}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({layer: {flex: 1, pointerEvents: 'box-none'}});

@@ -9,6 +9,7 @@ import {colors} from '../../styles/theme';
 import {EmptyState} from '../../ui/EmptyState';
 import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/Screen';
+import {Toaster} from '../../ui/Toaster';
 import {openLink} from './openLink';
 import {isWebAddress} from './webAddress';
 
@@ -81,6 +82,7 @@ export function InAppBrowser({url, onClose}: Props) {
             )}
           />
         </Screen>
+        <Toaster />
       </SafeAreaProvider>
     </Modal>
   );
