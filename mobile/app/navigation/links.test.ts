@@ -1,6 +1,11 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+
 import {chooseHome} from '../common/homeVillage';
 import {stateAt} from './links';
 import {openPath, setPathOpener} from './openPath';
+import {belongsToVillage, screens} from './registry';
+import {tabs} from './tabs';
 
 jest.mock('../config', () => ({homeVillage: null, linkPrefixes: []}));
 
@@ -29,6 +34,19 @@ test.each([
 ])('with a home village, %s opens %j', (path, stack) => {
   chooseHome('valmoulin');
   expect(stackAt(path)).toEqual(stack);
+});
+
+test('Android’s manifest claims every screen that a guest may be sent to', () => {
+  const manifest = readFileSync(
+    join(__dirname, '../../android/app/src/main/AndroidManifest.xml'),
+    'utf8',
+  );
+  const sections = [...manifest.matchAll(/villagePattern}\/(\w+)\.\*/g)];
+  const unclaimed = Object.values({...screens, ...tabs})
+    .filter(screen => screen.path && !screen.guard && belongsToVillage(screen))
+    .map(({path}) => path)
+    .filter(path => !sections.some(([, section]) => path.startsWith(section)));
+  expect(unclaimed).toEqual([]);
 });
 
 test('a link is held until the navigator is ready, and opens once', () => {

@@ -64,7 +64,8 @@
       </intent-filter>
 
       <!-- Never the whole host: posters and calendar files under /api must reach the
-           browser. In these patterns, ".*" stops at the first slash. -->
+           browser. In these patterns, a leading ".*" stops at the first slash.
+           Android reads the advanced one, a village's front page, from version 12. -->
       <intent-filter android:autoVerify="true">
         <action android:name="android.intent.action.VIEW" />
         <category android:name="android.intent.category.DEFAULT" />
@@ -73,10 +74,29 @@
         <data android:host="${serverHost}" />
         <data android:path="${homePath}" />
         <data android:pathPrefix="${homePath}/" />
-        <data android:pathPattern="${villagePattern}/directory" />
-        <data android:pathPattern="${villagePattern}/directory/.*" />
-        <data android:pathPattern="${villagePattern}/lostfound/.*" />
-        <data android:pathPattern="${villagePattern}/events/.*" />
+        <data android:pathAdvancedPattern="${frontPattern}" />
+        <data android:pathPattern="${villagePattern}/about.*" />
+        <data android:pathPattern="${villagePattern}/account.*" />
+        <data android:pathPattern="${villagePattern}/agenda.*" />
+        <data android:pathPattern="${villagePattern}/announcements.*" />
+        <data android:pathPattern="${villagePattern}/classifieds.*" />
+        <data android:pathPattern="${villagePattern}/console.*" />
+        <data android:pathPattern="${villagePattern}/deals.*" />
+        <data android:pathPattern="${villagePattern}/directory.*" />
+        <data android:pathPattern="${villagePattern}/events.*" />
+        <data android:pathPattern="${villagePattern}/invitation.*" />
+        <data android:pathPattern="${villagePattern}/legal.*" />
+        <data android:pathPattern="${villagePattern}/lostfound.*" />
+        <data android:pathPattern="${villagePattern}/messages.*" />
+        <data android:pathPattern="${villagePattern}/more.*" />
+        <data android:pathPattern="${villagePattern}/network.*" />
+        <data android:pathPattern="${villagePattern}/noticeboard.*" />
+        <data android:pathPattern="${villagePattern}/notifications.*" />
+        <data android:pathPattern="${villagePattern}/numbers.*" />
+        <data android:pathPattern="${villagePattern}/polls.*" />
+        <data android:pathPattern="${villagePattern}/publisher.*" />
+        <data android:pathPattern="${villagePattern}/topics.*" />
+        <data android:pathPattern="${villagePattern}/write.*" />
       </intent-filter>
     </activity>
   </application>
