@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {AppState} from 'react-native';
 
 import {followedVillages, useHomeSlug} from '../../common/homeVillage';
 import {usePreference} from '../../common/preferences';
@@ -33,9 +34,17 @@ export function OfflineVillagesEffect(): null {
   const slugs = home && [...new Set([home, ...followed])].join();
 
   useEffect(() => {
-    if (slugs && !isOffline) {
-      save(slugs.split(','));
+    if (!slugs || isOffline) {
+      return;
     }
+    save(slugs.split(','));
+    // A phone keeps the app for days, while the pharmacy on duty changes.
+    const waking = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        save(slugs.split(','));
+      }
+    });
+    return () => waking.remove();
   }, [slugs, isOffline]);
 
   return null;
