@@ -44,6 +44,11 @@ module.exports = [
     files: ['mobile/app/**'],
     rules: {'no-console': 'error', ...forbid('**/server/src/**')},
   },
+  // These tests run React Native's own networking, which it does not export.
+  {
+    files: ['mobile/test/phone/**'],
+    rules: {'@react-native/no-deep-imports': 'off'},
+  },
   {files: ['server/**', 'contract/**'], rules: forbid('**/mobile/**')},
   {
     // Jest runs the app's tests only; the others belong to Vitest and Playwright.

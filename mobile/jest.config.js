@@ -1,5 +1,10 @@
 const path = require('node:path');
 
+const platform = process.env.PHONE_PLATFORM ?? 'ios';
+
+// Keeps Node's `fetch`, which Expo's runtime would replace with a native one.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const untranspiled = [
   'react-native',
   '@react-native',
@@ -16,7 +21,8 @@ const untranspiled = [
 
 module.exports = {
   preset: 'jest-expo',
-  testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  testMatch: ['<rootDir>/{app,test}/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['<rootDir>/test/setup.js', '<rootDir>/../contract/test/seed.ts'],
   transform: {
@@ -24,7 +30,8 @@ module.exports = {
       'babel-jest',
       {
         configFile: path.join(__dirname, 'babel.config.js'),
-        caller: {name: 'metro', bundler: 'metro', platform: 'ios'},
+        plugins: ['dynamic-import-node'],
+        caller: {name: 'metro', bundler: 'metro', platform},
       },
     ],
   },

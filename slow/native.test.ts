@@ -86,6 +86,20 @@ test('React Native finds both projects', async () => {
   expect(project.ios.sourceDir).toBe(path.join(MOBILE, 'ios'));
 });
 
+// `npm run test:app` does the same as iOS.
+test('the whole app passes its tests as Android', async () => {
+  const {stderr} = await promisify(execFile)(
+    path.join(MODULES, '.bin/jest'),
+    ['test/phone'],
+    {
+      cwd: MOBILE,
+      env: {...process.env, PHONE_PLATFORM: 'android', NO_COLOR: '1'},
+      maxBuffer: 256 * 1024 * 1024,
+    },
+  );
+  expect(stderr).toMatch(/Tests: +\d+ passed/);
+});
+
 describe.each(['android', 'ios'])('%s', platform => {
   const bundle = path.join(scratch, `${platform}.bundle`);
 

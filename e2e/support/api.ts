@@ -76,12 +76,12 @@ export class TestApi {
   }
 
   async addVillage({
+    slug = unique('village'),
     name = 'Valmoulin',
     lat = 47.73,
     lng = 0.57,
     insee = '72999',
   } = {}): Promise<TestVillage> {
-    const slug = unique('village');
     const body = {email: newEmail(), password: PASSWORD};
     await this.cli(
       'create',
