@@ -21,7 +21,7 @@ export const ANNOUNCEMENTS: DemoAnnouncement[] = [
   },
   {
     entry: 'Judo club de Valmoulin',
-    title: 'Encore quatre places en éveil judo',
+    title: 'Il reste des places au judo',
     body: 'Le cours du mercredi accueille les enfants de 4 à 6 ans. Les deux premières séances sont gratuites.',
   },
   {

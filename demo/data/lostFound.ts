@@ -19,7 +19,7 @@ interface DemoReport extends LostFoundInput {
   sightings?: (SightingInput & {by: PersonId})[];
 }
 
-export const LOST_CAT = 'Chatte tigrée perdue';
+export const LOST_CAT = 'Chatte tigrée';
 export const FOUND_CAT = 'Chat tigré dans ma grange';
 
 /** In the order posted: lists show the last one first. */

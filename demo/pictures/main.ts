@@ -14,7 +14,8 @@ const FOLDER = join(__dirname, '../../docs/images');
 async function retake(demo: Demo): Promise<void> {
   const browser = await chromium.launch({
     executablePath: machineChromium(),
-    // Date fields follow the browser's own language, not the page's.
+    // Date fields follow the browser's own language, not the page's. Debian's
+    // Chromium has French only with the chromium-l10n package.
     env: {...process.env, LANGUAGE: 'fr'},
   });
   try {
