@@ -16,13 +16,15 @@ export function DirectoryEmpty({filters, onChange, directory}: Props) {
   const t = useDirectoryTexts();
   const {isOperator} = useRole();
   const {neighbours} = useVillage();
-  const widen = neighbours.length > 0 && !filters.nearby && (
-    <Button
-      variant="outline"
-      label={t('searchNearby')}
-      onPress={() => onChange({nearby: true})}
-    />
-  );
+  const widen = neighbours.length > 0 &&
+    !filters.nearby &&
+    !filters.favourites && (
+      <Button
+        variant="outline"
+        label={t('searchNearby')}
+        onPress={() => onChange({nearby: true})}
+      />
+    );
 
   if (directory.groups.length === 0) {
     return (

@@ -10,8 +10,10 @@ import {answerWith} from '../../../test/scriptedServer';
 import {PlaceContext, VillageContext} from '../../navigation/ScreenContext';
 import {store} from '../../redux/store';
 import {DirectoryScreen} from './DirectoryScreen';
+import {useFavourites} from './favourites/useFavourites';
 
 jest.mock('../../services/device/locale', () => ({deviceLocale: () => 'en'}));
+jest.mock('./favourites/useFavourites');
 jest.useFakeTimers();
 
 const village = {
@@ -20,7 +22,15 @@ const village = {
   lat: 47.7,
   lng: 0.5,
   clock: [[0, 60]],
-  neighbours: [],
+  neighbours: [
+    {
+      slug: 'le-pont',
+      name: 'Le Pont',
+      insee: '72998',
+      distanceKm: 4,
+      clock: [[0, 60]],
+    },
+  ],
 };
 const items = [
   anEntry({
@@ -34,6 +44,7 @@ const items = [
   anEntry({name: 'Taxi Simon', category: 'taxi'}),
   aClub({name: 'Judo club'}),
 ];
+const nextDoor = anEntry({name: 'Au Bon Levain', village: 'le-pont'});
 const navigation = {
   addListener: () => () => {},
   getState: () => ({}),
@@ -53,7 +64,13 @@ const wrapper = ({children}) => (
 );
 
 beforeEach(async () => {
-  answerWith(() => ({data: {items, nextCursor: null}}));
+  useFavourites.mockReturnValue(new Set([nextDoor.id]));
+  answerWith(({url}) => ({
+    data: {
+      items: url.endsWith('?scope=nearby') ? [...items, nextDoor] : items,
+      nextCursor: null,
+    },
+  }));
   render(<DirectoryScreen />, {wrapper});
   await screen.findByText('3 results');
 });
@@ -75,4 +92,11 @@ test('a shortcut starts the filters afresh, each time that it is used', () => {
     screen.rerender(<DirectoryScreen kind="association" />);
     expect(screen.getByText('Judo club')).toBeOnTheScreen();
   }
+});
+
+test('the favourites include a neighbour’s entry', async () => {
+  expect(screen.queryByText('Au Bon Levain')).toBeNull();
+  fireEvent.press(screen.getByText('Favourites'));
+  expect(await screen.findByText('Au Bon Levain')).toBeOnTheScreen();
+  expect(screen.getByText('1 result')).toBeOnTheScreen();
 });

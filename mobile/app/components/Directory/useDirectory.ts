@@ -23,9 +23,14 @@ export function useDirectory(filters: Filters) {
   const now = useNow();
   const favourites = useFavourites();
   const own = useEntries();
+  const lacksFavourite =
+    filters.favourites &&
+    own.data?.items.filter(({id}) => favourites.has(id)).length !==
+      favourites.size;
   const around = useRead('GET /villages/:slug/entries', {
     query: {scope: 'nearby'},
-    skip: !filters.nearby || village.neighbours.length === 0,
+    skip:
+      !(filters.nearby || lacksFavourite) || village.neighbours.length === 0,
   });
   const reading = around.data ? around : own;
   const entries = reading.data?.items ?? NO_ENTRIES;
@@ -64,7 +69,7 @@ export function useDirectory(filters: Filters) {
 
   return {
     reading,
-    /** The neighbours' entries, while they are asked for. */
+    /** The neighbours' entries, while they are asked for or may hold a favourite. */
     around,
     entries,
     results,
