@@ -1,15 +1,21 @@
 import {useRole} from '../../auth/useRole';
 import {ReadingScreen} from '../../common/ReadingScreen';
+import {useIsOffline} from '../../common/useIsOffline';
 import {withListed} from '../../common/withListed';
 import {useDealTexts} from '../../locales/deals';
+import {useUiTexts} from '../../locales/ui';
 import type {ScreenProps} from '../../navigation/feature';
+import {useGo} from '../../navigation/useGo';
 import {usePages} from '../../services/api/usePages';
 import {useRead} from '../../services/api/useRead';
+import type {MenuItem} from '../../ui/MenuSheet';
 import {ItemMenu} from '../Moderation/ItemMenu';
 import {DealDetails} from './DealDetails';
 
 export function DealScreen({id}: ScreenProps<'Deal'>) {
   const t = useDealTexts();
+  const ui = useUiTexts();
+  const go = useGo();
   const list = usePages('GET /villages/:slug/deals');
   const reading = withListed(
     useRead('GET /villages/:slug/deals/:id', {params: {id}}),
@@ -18,6 +24,13 @@ export function DealScreen({id}: ScreenProps<'Deal'>) {
   );
   const {canManage} = useRole();
   const shown = reading.data;
+  const isOwn = !!shown && canManage(shown.entryId);
+  const edit: MenuItem = {
+    label: ui('edit'),
+    icon: 'pencil-outline',
+    disabled: useIsOffline(),
+    onPress: () => go.push('DealForm', {id}),
+  };
 
   return (
     <ReadingScreen
@@ -31,7 +44,8 @@ export function DealScreen({id}: ScreenProps<'Deal'>) {
             id={id}
             title={shown.title}
             hidden={shown.status === 'hidden'}
-            isOwn={canManage(shown.entryId)}
+            isOwn={isOwn}
+            items={isOwn ? [edit] : []}
           />
         )
       }

@@ -31,7 +31,12 @@ export function ManagedDealsScreen({entryId}: ScreenProps<'ManagedDeals'>) {
         renderItem={({item}) => (
           <DealCard
             deal={item}
-            onPress={() => go.push('DealForm', {id: item.id})}
+            // Its page says why it is hidden.
+            onPress={() =>
+              go.push(item.status === 'hidden' ? 'Deal' : 'DealForm', {
+                id: item.id,
+              })
+            }
           />
         )}
         empty={
