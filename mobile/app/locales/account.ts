@@ -39,8 +39,8 @@ export const useAccountTexts = defineTexts('account', {
   },
   askTownHallTitle: {fr: 'Contactez la mairie', en: 'Ask the town hall'},
   askTownHall: {
-    fr: 'Cette application n’envoie pas d’e-mails. La mairie de {{village}} peut obtenir pour vous un lien auprès de la personne qui l’héberge.',
-    en: 'This app sends no e-mail. The town hall of {{village}} can get you a link from the person who hosts it.',
+    fr: 'Cette application n’envoie pas d’e-mails. La mairie peut obtenir pour vous un lien auprès de la personne qui l’héberge.',
+    en: 'This app sends no e-mail. The town hall can get you a link from the person who hosts it.',
   },
   townHallContact: {fr: 'Coordonnées de la mairie', en: 'Town hall details'},
   newPassword: {fr: 'Nouveau mot de passe', en: 'New password'},

@@ -32,7 +32,7 @@ export const useCommonTexts = defineTexts('common', {
     en: 'This is no longer available',
   },
   missingMessage: {
-    fr: 'Il a peut-être été retiré, ou le lien est incomplet.',
+    fr: 'Ce contenu a peut-être été retiré, ou le lien est incomplet.',
     en: 'It may have been removed, or the link is incomplete.',
   },
   forbiddenTitle: {fr: 'Accès réservé', en: 'Restricted access'},

@@ -15,7 +15,7 @@ export const useEntryTexts = defineTexts('entry', {
   email: {fr: 'E-mail', en: 'E-mail'},
   website: {fr: 'Site web', en: 'Website'},
   social: {fr: 'Réseau', en: 'Social'},
-  mapOf: {fr: 'Emplacement de {{name}}', en: 'Where {{name}} is'},
+  mapOf: {fr: '{{name}} sur la carte', en: 'Where {{name}} is'},
   noContact: {
     fr: 'Aucun contact n’est encore indiqué.',
     en: 'No contact details have been given yet.',
@@ -33,7 +33,7 @@ export const useEntryTexts = defineTexts('entry', {
     en: 'The national register lists this association as dissolved.',
   },
   osm: {
-    fr: 'Données © OpenStreetMap contributors, licence ODbL',
+    fr: 'Données © les contributeurs d’OpenStreetMap, licence ODbL',
     en: 'Data © OpenStreetMap contributors, ODbL',
   },
   rna: {

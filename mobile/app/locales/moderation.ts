@@ -53,7 +53,7 @@ export const useModerationTexts = defineTexts('moderation', {
   isVisible: {fr: 'En ligne', en: 'Visible'},
   reports_one: {fr: '{{count}} signalement', en: '{{count}} report'},
   reports_other: {fr: '{{count}} signalements', en: '{{count}} reports'},
-  by: {fr: 'de {{name}}', en: 'by {{name}}'},
+  by: {fr: 'par {{name}}', en: 'by {{name}}'},
   lostfound: {fr: 'Perdu ou trouvé', en: 'Lost or found'},
   classified: {fr: 'Petite annonce', en: 'Classified ad'},
   deal: {fr: 'Bon plan', en: 'Deal'},

@@ -1,7 +1,7 @@
 import {defineTexts} from './defineTexts';
 
 export const useNavigationTexts = defineTexts('navigation', {
-  visiting: {fr: 'En visite à {{village}}', en: 'Visiting {{village}}'},
+  visiting: {fr: 'Vous visitez {{village}}', en: 'Visiting {{village}}'},
   backHome: {fr: 'Retour à mon village', en: 'Back to my village'},
   noSuchVillage: {
     fr: 'Ce village est introuvable',

@@ -20,7 +20,7 @@ export const useNeighbourTexts = defineTexts('neighbours', {
   withdraw: {fr: 'Retirer l’invitation', en: 'Withdraw the invitation'},
   unlink: {fr: 'Mettre fin au lien', en: 'Unlink'},
   unlinkQuestion: {
-    fr: 'Ne plus être voisin de {{name}} ?',
+    fr: 'Mettre fin au lien avec {{name}} ?',
     en: 'Stop being neighbours with {{name}}?',
   },
   unlinkHint: {

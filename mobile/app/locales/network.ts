@@ -52,7 +52,7 @@ export const useNetworkTexts = defineTexts('network', {
   makeHome: {fr: 'En faire mon village', en: 'Make it my village'},
   changeHome: {fr: 'Changer de village', en: 'Change my village'},
   moveQuestion: {
-    fr: 'Faire de {{name}} votre village ?',
+    fr: 'Choisir {{name}} comme village ?',
     en: 'Make {{name}} your village?',
   },
   moveHint: {
@@ -60,7 +60,7 @@ export const useNetworkTexts = defineTexts('network', {
     en: 'The app will open on this village. Your account and favourites come along.',
   },
   exclude: {
-    fr: 'Écarter des listes de {{name}}',
+    fr: 'Écarter de nos listes ({{name}})',
     en: 'Keep out of {{name}}’s lists',
   },
   excluded: {

@@ -24,7 +24,7 @@ export const useNotificationTexts = defineTexts('notifications', {
   follow: {fr: 'Suivre', en: 'Follow'},
   following: {fr: 'Suivi', en: 'Following'},
   nowFollowing: {
-    fr: 'Vous recevrez les nouvelles de {{name}}.',
+    fr: 'Vous suivez {{name}} et recevrez ses nouvelles.',
     en: 'You will get news from {{name}}.',
   },
 });

@@ -17,7 +17,7 @@ export const usePushComposerTexts = defineTexts('pushComposer', {
   entry: {fr: 'Une fiche de l’annuaire', en: 'A directory entry'},
   deal: {fr: 'Un bon plan', en: 'A deal'},
   poll: {fr: 'Un sondage', en: 'A poll'},
-  lostfound: {fr: 'Un signalement Perdu / Trouvé', en: 'A lost/found report'},
+  lostfound: {fr: 'Une annonce Perdu / Trouvé', en: 'A lost/found report'},
   target: {fr: 'Contenu à ouvrir', en: 'Target item'},
   noTargets: {
     fr: 'Rien de ce type n’est publié pour le moment.',

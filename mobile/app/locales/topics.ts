@@ -1,7 +1,7 @@
 import {defineTexts} from './defineTexts';
 
 export const useTopicTexts = defineTexts('topics', {
-  title: {fr: 'Mes notifications', en: 'Notification topics'},
+  title: {fr: 'Choisir mes notifications', en: 'Notification topics'},
   alerts: {fr: 'Alertes de la mairie', en: 'Village alerts'},
   alertsHint: {
     fr: 'Coupures, travaux, météo',

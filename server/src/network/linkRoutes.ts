@@ -22,7 +22,7 @@ async function tellOperators(
   const body =
     status === 'linked'
       ? {
-          fr: `Vous êtes désormais voisins de ${from.name}.`,
+          fr: `${from.name} fait désormais partie de vos voisins.`,
           en: `${from.name} is now your neighbour.`,
         }
       : {

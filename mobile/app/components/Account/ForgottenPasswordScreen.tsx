@@ -3,7 +3,6 @@ import {useState} from 'react';
 
 import {FormScreen} from '../../common/forms/FormScreen';
 import {useApiForm} from '../../common/forms/useApiForm';
-import {useVillage} from '../../common/useVillage';
 import {useAccountTexts} from '../../locales/account';
 import {useGo} from '../../navigation/useGo';
 import {callApi} from '../../services/api/callApi';
@@ -14,7 +13,6 @@ import {Text} from '../../ui/Text';
 export function ForgottenPasswordScreen() {
   const t = useAccountTexts();
   const go = useGo();
-  const village = useVillage();
   const [byEmail, setByEmail] = useState<boolean>();
   const form = useApiForm({
     schema: forgottenPasswordSchema,
@@ -29,7 +27,7 @@ export function ForgottenPasswordScreen() {
   ) : (
     <Notice
       title={t('askTownHallTitle')}
-      message={t('askTownHall', {village: village.name})}
+      message={t('askTownHall')}
       action={{label: t('townHallContact'), onPress: () => go.push('About')}}
     />
   );

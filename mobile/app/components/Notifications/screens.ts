@@ -12,7 +12,7 @@ declare module '../../navigation/feature' {
 const topicsRow = {
   screen: 'Topics',
   icon: 'bell-outline',
-  label: {fr: 'Mes notifications', en: 'Notification topics'},
+  label: {fr: 'Choisir mes notifications', en: 'Notification topics'},
 } as const;
 
 export const notifications: Feature = {

@@ -37,7 +37,9 @@ export function Invitations({
     <>
       {made && pending.some(({id}) => id === made.id) && (
         <Card variant="detail">
-          <Text>{t('inviteHint', {date: format.date(made.expiresAt)})}</Text>
+          <Text>
+            {t('inviteHint', {date: format.date(made.expiresAt, 'full')})}
+          </Text>
           <Text variant="label" tone="title" selectable>
             {url}
           </Text>
