@@ -28,13 +28,13 @@ test('a secretary sets up the first village from the printed link', async ({
     await field(page, 'Position').fill('47,7296 ; 0,5728');
     await press(page, 'Créer le village');
     await expect(page).toHaveURL(/\/saint-remy-l-etang\/console$/);
-    await expect(shown(page, 'Gérer Saint-Rémy-l’Étang')).toBeVisible();
+    await expect(shown(page, 'Pour bien démarrer')).toBeVisible();
     await shot('console');
     await press(page, /^Ajouter les numéros d’urgence/);
     await press(page, /numéros .*nationaux/);
     await expect(shown(page, /SAMU/i).first()).toBeVisible();
     await press(page, 'Retour');
-    await expect(shown(page, 'Remplir l’annuaire')).toBeVisible();
+    await expect(shown(page, 'Présenter le village')).toBeVisible();
     await expect(shown(page, 'Ajouter les numéros d’urgence')).toBeHidden();
     await press(page, 'Retour');
     await openTab(page, 'Plus');
