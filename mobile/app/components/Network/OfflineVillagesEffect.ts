@@ -15,6 +15,8 @@ const WORTH_SAVING = [
   'GET /villages/:slug/events',
   'GET /villages/:slug/announcements',
   'GET /villages/:slug/lostfound',
+  'GET /villages/:slug/deals',
+  'GET /villages/:slug/polls',
 ] as const;
 
 async function save(slugs: string[]): Promise<void> {
