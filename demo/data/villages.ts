@@ -28,7 +28,7 @@ export const VILLAGES = {
         'Bienvenue à Valmoulin, 1 840 habitants au bord de la Veuvre. Son moulin tourne encore, et son marché remplit la place chaque samedi matin.',
       townHallAddress: '1 place de la Mairie',
       townHallPhone: '02 61 91 00 00',
-      townHallEmail: 'accueil.valmoulin@example.org',
+      townHallEmail: 'accueil@example.org',
       townHallWebsite: 'https://example.org/valmoulin',
       townHallHours:
         'Mo,Tu,Th,Fr 09:00-12:00,14:00-17:30; We,Sa 09:00-12:00; PH off',

@@ -61,6 +61,9 @@ export async function startServer({
   await Promise.race([once(child.stdout, 'data'), exit]);
   const [, url] = /Listening on (\S+)/.exec(printed) ?? [];
   if (!url) {
+    if (!settings.DATA_DIR) {
+      await rm(dataDir, {recursive: true});
+    }
     throw new Error(`The server ended before it listened: ${printed}`);
   }
   const kill = async () => {
