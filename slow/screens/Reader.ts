@@ -1,5 +1,3 @@
-import {join} from 'node:path';
-
 import {expect, type Browser, type Page} from '@playwright/test';
 
 import {HOME} from '../../demo/data/villages';
@@ -16,7 +14,6 @@ export interface Eyes {
 }
 
 const HEIGHT = 720;
-const TALLEST_PICTURE = 2600;
 
 const placeOf = (url: string) => new URL(url).pathname.replace(/\/$/, '');
 
@@ -125,23 +122,9 @@ export class Reader {
     return this.page.setViewportSize({width, height});
   }
 
-  /** Saves the whole screen, unscrolled, into SHOTS_DIR when that is set. */
-  async shot(name: string, width = this.eyes.width) {
-    const folder = process.env.SHOTS_DIR;
-    if (folder) {
-      await this.resize(width);
-      const hidden = await this.page.evaluate(() =>
-        Math.max(
-          ...[...document.querySelectorAll('div')].map(
-            box => box.scrollHeight - box.clientHeight,
-          ),
-        ),
-      );
-      await this.resize(width, Math.min(HEIGHT + hidden, TALLEST_PICTURE));
-      await this.settle();
-      await this.page.screenshot({path: join(folder, `${name}.png`)});
-      await this.resize(this.eyes.width);
-    }
+  /** After a change to a form, which would ask before being left. */
+  startAfresh() {
+    this.last = undefined;
   }
 
   /** Waits until nothing loads and the page has stopped changing. */

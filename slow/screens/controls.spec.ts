@@ -19,6 +19,8 @@ test('the five tabs stay readable at 200% on a small phone', async ({
   }
 });
 
+test.afterEach(({usual}) => usual.startAfresh());
+
 const TOGGLES = [
   ['tab', 'Associations', 'directory', 'aria-selected'],
   ['button', 'Favoris', 'directory', 'aria-pressed'],

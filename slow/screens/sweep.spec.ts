@@ -6,11 +6,11 @@ import {keyboardFaults} from './checks/keyboard';
 import {layoutFaults} from './checks/layout';
 import {wordingFaults} from './checks/wording';
 import {test} from './fixtures';
+import {savePictures} from './pictures';
 import type {Reader} from './Reader';
 import {registeredPaths} from './source';
 
 const SMALL_PHONE = 320;
-const DESKTOP = 1280;
 
 /** What shows in place of a screen that is refused, missing or broken. */
 const STAND_INS =
@@ -46,7 +46,6 @@ async function expectFocusReturned(reader: Reader, {press}: Case) {
 for (const screen of CASES) {
   const {as = 'guest', link, press} = screen;
   const title = [as, link || 'home', press?.split('|')[1]].join(' ').trim();
-  const picture = title.replace(/\W+/g, '-');
 
   test(title, async ({usual, largeFrench, largeEnglish}) => {
     const faults: string[] = [];
@@ -55,8 +54,6 @@ for (const screen of CASES) {
     await expect(usual.page.getByRole('main').getByText(STAND_INS)).toHaveCount(
       0,
     );
-    await usual.shot(`phone/${picture}`);
-    await usual.shot(`desktop/${picture}`, DESKTOP);
     faults.push(...(await axeFaults(usual.page)));
     await usual.resize(SMALL_PHONE);
     await usual.settle();
@@ -70,7 +67,7 @@ for (const screen of CASES) {
       await reader.open(screen);
       faults.push(...(await readingFaults(reader)));
     }
-    await largeFrench.shot(`large/${picture}`);
+    await savePictures(title, screen, usual, largeFrench);
 
     expect(faults).toEqual([]);
   });

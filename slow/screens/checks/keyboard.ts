@@ -43,9 +43,10 @@ function watchFocus(root: Element) {
     },
     faults: () => [
       ...faults,
-      ...[...waiting].map(
-        element => `${nameOf(element)} is out of Tab’s reach`,
-      ),
+      // A long list drops the rows that are far from view.
+      ...[...waiting]
+        .filter(element => element.isConnected)
+        .map(element => `${nameOf(element)} is out of Tab’s reach`),
     ],
   };
 }
