@@ -1,6 +1,6 @@
 import {join} from 'node:path';
 
-import {field, press} from '../../e2e/support/app';
+import {field, press, shown} from '../../e2e/support/app';
 import {DUBIOUS_AD} from '../data/classifieds';
 import {HOME} from '../data/villages';
 import type {Scene} from './Camera';
@@ -9,6 +9,9 @@ const asOperator =
   (scene: Scene): Scene =>
   async camera => {
     await camera.signIn(HOME);
+    // Opening Home makes it this phone's village, where a deeper link is a visit.
+    await camera.open('');
+    await shown(camera.page, 'Dernières nouvelles').waitFor();
     await scene(camera);
   };
 
