@@ -8,11 +8,10 @@ import {today} from '@village/contract/time/clock';
 
 import {findEntry} from '../entries/store';
 import {invalid} from '../http/refusals';
-import {profileOf} from '../matching/profile';
 import type {Writing} from '../posts/kind';
 import type {ReportRow} from '../posts/tables';
 import {chipsToKeep, maskChips} from './chips';
-import {storedProfile} from './rows';
+import {profileColumn, storedProfile} from './rows';
 
 type Changes = Partial<LostFoundInput>;
 
@@ -84,12 +83,11 @@ export async function reportColumns(
     subject: subjectOf(report, input),
   };
   const colours = [...new Set(report.colours)];
-  const profile = profileOf({...described, colours, chip: chips[0]});
   return {
     ...described,
     occurredOn: report.occurredOn ?? today(writing.village.clock),
     colours: JSON.stringify(colours),
-    profile: JSON.stringify({...profile, chips}),
+    profile: profileColumn({...described, colours}, chips),
     dropOff: await dropOffOf(writing, report, before),
     sightingCount: before?.sightingCount ?? 0,
   };

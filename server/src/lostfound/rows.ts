@@ -1,12 +1,21 @@
 import type {LostFound} from '@village/contract/lostfound/report';
 import type {PostBase} from '@village/contract/posts/post';
 
-import type {MatchProfile} from '../matching/profile';
+import {
+  profileOf,
+  type MatchProfile,
+  type ReportText,
+} from '../matching/profile';
 import type {PostKey} from '../posts/store';
 import type {ReportRow} from '../posts/tables';
 
 export function reportKey({slug, id}: {slug: string; id: string}): PostKey {
   return {type: 'lostfound', village: slug, id};
+}
+
+/** The text comes with its chips masked, so they are given apart. */
+export function profileColumn(text: ReportText, chips: string[]): string {
+  return JSON.stringify({...profileOf({...text, chip: chips[0]}), chips});
 }
 
 export function storedProfile(row: Pick<ReportRow, 'profile'>): MatchProfile {

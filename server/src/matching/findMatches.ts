@@ -6,8 +6,9 @@ import type {
 import {daysBetween} from '@village/contract/time/days';
 import {compareChips} from './chip';
 import type {MatchProfile} from './profile';
-import {sumOf} from './scoring/evidence';
+import {totalOf} from './scoring/evidence';
 import {
+  areOfOneSort,
   isFoundTooEarly,
   mayBeSameSubject,
   weigh,
@@ -72,7 +73,7 @@ function scoreAll<T extends Matchable>(
       return [];
     }
     const evidence = weigh(pair, rarity);
-    return {other, evidence, score: sumOf(evidence, ({points}) => points)};
+    return {other, evidence, score: totalOf(evidence)};
   });
 }
 
@@ -96,7 +97,7 @@ export function findMatches<T extends Matchable>(
   const {profile} = report;
   const peers = others.filter(it => it.profile.category === profile.category);
   const rarity = rarityAmong([profile, ...peers.map(it => it.profile)]);
-  const alike = peers.filter(it => it.profile.subject === profile.subject);
+  const alike = peers.filter(it => areOfOneSort(it.profile, profile));
   const threshold = thresholdAmong(alike.length + 1);
 
   const ranked = scoreAll({...report, distanceKm: 0}, peers, rarity)

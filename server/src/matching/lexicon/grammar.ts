@@ -9,11 +9,11 @@ export const ARTICLES = new Set(
 const FILLERS = `
   et ou mais donc car que qu qui quoi dont ce cet cette ces c ca cela se s si y en il elle ils on je
   j nous vous me m moi lui leur son sa ses votre vos n ne t est sont suis etait ete etre ai as avons
-  avez ont avait avoir fait faire peut pouvez doit va vient venir venu semble air par pour dans
+  avez ont avait avoir fait faire peut pouvez doit va vient venir venu semble air par pour
   depuis vers entre apres avant pendant quand comme tres trop peu plus moins bien assez plutot tout
   tous aussi encore deja toujours jamais souvent environ juste surement probablement sans_doute
   peut_etre quelqu quelque chose rien autre meme plusieurs seul beaucoup vraiment entierement ici
-  perdu perte perd egare disparu disparition trouve retrouve retrouver ramasse recueilli apercu vu
+  perdu vol vole perte perd egare disparu disparition trouve retrouve retrouver ramasse recueilli apercu vu
   voir oublie tombe laissee enfui echappe sauve fugue parti rentre revenu sorti cherche recherche
   erre errant rode traine recupere recuperer depose garde rendre rapporter ramener appartient
   proprietaire maitre famille fille fils mari voisin personne gens monsieur madame animal objet
@@ -27,12 +27,12 @@ const FILLERS = `
   timide farouche sauvage sage calme adorable mignon beau belle joli bon bonne etat sante faim affame
   maigre mange nourri miaule aboie approcher attraper habitude sterilise veterinaire veto
   type genre style sorte race croise modele taille moyen clair fonce sombre uni petit grand gros
-  porte portait paire jeu contenant contient interieur dedans dessus bout cote gauche droit arriere
+  porte portait paire jeu interieur dedans dessus bout cote gauche droit arriere
   jardin garage cave grange terrasse village commune quartier secteur terre sol chine
   chez passe suite repond reste quitte manger voit inconnu illisible efface date lisible mis met dit pense
   crois connait connaissez reconnait reconnaitre habite vit dort sort peine presque possible
   pres proche devant derriere autour long bord face niveau coin pied alentour loin entree sortie
-  and but it its is was are has have had he she his her him i we you your they this that to in at
+  and but it its is was are has have had he she his her him i we you your they this that to at
   for from by near around very please lost found missing seen last since call help reward thanks
   yesterday today morning evening night day week friendly shy if any some left outside year month
   monday tuesday wednesday thursday friday saturday sunday garden pair set dark light`;
@@ -40,7 +40,7 @@ const FILLERS = `
 export const GRAMMAR: Entry[] = [
   [FILLERS.trim().replace(/\s+/g, ',').replaceAll('_', ' '), {cue: 'filler'}],
   [
-    'nuit noire, boite aux lettre, feu artifice, coup feu, boite livre, en velo, balade velo, sortie velo, se laisse, ne laisse, anti puce, year old, grand mere, grand pere',
+    'nuit noire, pique nique, boite aux lettre, feu artifice, coup feu, boite livre, balade velo, sortie velo, se laisse, ne laisse, anti puce, year old, grand mere, grand pere',
     {cue: 'filler'},
   ],
   ...entries(
@@ -55,6 +55,10 @@ export const GRAMMAR: Entry[] = [
       school: 'ecole, maternelle, cantine, garderie, school',
       church: 'eglise, parvis, messe, church',
       market: 'marche, halle, market',
+      fleaMarket: 'brocante, vide grenier, bric brac',
+      pool: 'piscine, baignade, pool',
+      tip: 'dechetterie, decheterie',
+      cemetery: 'cimetiere, cemetery',
       bakery: 'boulangerie, boulanger, bakery',
       pond: 'etang, lac, plan eau, lake',
       river: 'riviere, berge, ruisseau, river',

@@ -25,7 +25,7 @@ export const OBJECT_FEATURES: Entry[] = [
       nike, adidas, puma, lacoste, north face, levis, zara, casio, seiko, swatch, garmin, fitbit,
       rolex, fossil, festina, tissot, pandora, swarovski, lapierre, giant, trek, gitane, nakamura,
       jbl, bose, canon, nikon, nintendo, lenovo, asus, dell, hp, sandisk, kingston, bosch, makita,
-      stihl, phonak`),
+      stihl, phonak, obut, kobo, somfy, dji`),
   }),
   ...trait('material', {
     leather: 'cuir, simili, daim, leather',
@@ -50,6 +50,7 @@ export const OBJECT_FEATURES: Entry[] = [
     horse: 'cheval, poney, horse',
     owl: 'chouette, hibou, owl',
     unicorn: 'licorne, unicorn',
+    angel: 'ange, angelot, angel',
     dolphin: 'dauphin, dolphin',
     fish: 'poisson, fish',
     sheep: 'mouton, agneau, sheep',

@@ -10,7 +10,8 @@ export const OBJECTS: Entry[] = [
       papers: 'papier, carte, document, card, paper',
       phone: `telephone, tel, portable, telephone portable, smartphone, mobile, gsm, iphone,
         galaxy, redmi, android, phone, cellphone`,
-      glasses: 'lunette, binocle, lorgnon, glasses, spectacles',
+      glasses:
+        'lunette, ray ban, rayban, binocle, lorgnon, glasses, spectacles',
       jewellery: 'bijou, jewellery, jewelry',
       watch: 'montre, tocante, montre bracelet, bracelet montre, watch',
       bag: 'sac, bag',
@@ -24,13 +25,17 @@ export const OBJECTS: Entry[] = [
   ...trait(
     'opens',
     {
-      car: 'cle voiture, clef voiture, carte demarrage, cle contact, cle auto, car key',
+      car: 'cle voiture, clef voiture, carte demarrage, carte main libre, carte voiture, cle contact, cle auto, car key',
       house:
         'cle maison, clef maison, cle appartement, cle porte, house key, door key',
       bike: 'cle velo, cle antivol, cle scooter, cle moto, bike key',
     },
     {subject: 'keys'},
   ),
+  [
+    'carte renault',
+    {subject: 'keys', traits: {opens: 'car', brand: 'renault'}},
+  ],
   ...varieties('papers', {
     'identity/card': 'carte identite, cni, id card, identity card',
     identity: 'piece identite, papier identite',
@@ -72,14 +77,16 @@ export const OBJECTS: Entry[] = [
   }),
   ...varieties('clothing', {
     'top/coat': `manteau, veste, blouson, doudoune, parka, anorak, k way, kway, impermeable,
-      imper, coupe vent, coat, jacket`,
+      imper, coupe vent, cire, caban, coat, jacket`,
     'top/jumper':
       'pull, gilet, sweat, polaire, cardigan, chandail, jumper, sweater, hoodie',
     'top/shirt': 't shirt, tee shirt, maillot, chemise',
     'head/beanie': 'bonnet, cagoule, beanie',
     'head/cap': 'casquette, beret, cap',
-    'head/hat': 'chapeau, bob, hat',
+    'head/hat': 'chapeau, bob, panama, canotier, capeline, hat',
     scarf: 'echarpe, foulard, cheche, chale, etole, snood, tour cou, scarf',
+    belt: 'ceinture, belt',
+    trousers: 'pantalon, short, jogging, trousers',
     gloves: 'gant, moufle, mitaine, glove',
     shoes: 'chaussure, basket, botte, sandale, chausson, crampon, shoe, boot',
   }),
@@ -87,6 +94,8 @@ export const OBJECTS: Entry[] = [
     soft: 'doudou, peluche, nounours, teddy, plush, soft toy, cuddly toy',
     doll: 'poupee, poupon, barbie, doll',
     ball: 'ballon, ball',
+    rattle: 'hochet, sophie girafe',
+    kite: 'cerf volant, kite',
     dummy: 'tetine, sucette',
   }),
   ...varieties('bike', {
@@ -102,19 +111,25 @@ export const OBJECTS: Entry[] = [
     usb: 'cle usb, clef usb, usb, disque dur, usb key, memory stick',
     'audio/earbuds': 'ecouteur, airpod, oreillette, earbud, earphone',
     'audio/headphones': 'casque audio, casque bluetooth, headphone',
-    speaker: 'enceinte, speaker',
+    speaker: 'enceinte, haut parleur, speaker',
     laptop:
       'ordinateur, ordi, pc, ordinateur portable, pc portable, ordi portable, macbook, laptop',
     tablet: 'tablette, ipad, liseuse, kindle, tablet',
     camera: 'appareil photo, gopro, camera, reflex',
     console: 'console, switch, manette',
     drone: 'drone',
+    gps: 'gps, compteur, compteur velo',
+    torch: 'lampe, frontale, torche, torch',
+    calculator: 'calculatrice, calculette',
+    vape: 'vapoteuse, cigarette electronique, vape',
     charger: 'chargeur, batterie externe, charger, phone charger',
   }),
   ...varieties('medical', {
     hearing: `appareil auditif, prothese auditive, aide auditive, sonotone, audioprothese,
       auditif, hearing aid`,
     dental: 'dentier, appareil dentaire, prothese dentaire',
+    diabetes: 'glycemie, glucometre, insuline, diabete, diabetique',
+    inhaler: 'ventoline, inhalateur, inhaler',
     stick: 'canne, bequille, canne marche, deambulateur, walking stick',
   }),
   ...varieties('tool', {
@@ -123,6 +138,9 @@ export const OBJECTS: Entry[] = [
     saw: 'tronconneuse, scie',
     shears: 'secateur, cisaille, taille haie',
     knife: 'couteau, opinel, canif, laguiole, knife',
+    jack: 'cric',
+    digging: 'pelle, beche, pioche, rateau, fourche',
+    strimmer: 'debroussailleuse, rotofil',
     ladder: 'echelle, escabeau',
   }),
   ...varieties('otherObject', {
@@ -135,7 +153,17 @@ export const OBJECTS: Entry[] = [
     poles: 'baton marche, baton randonnee',
     petGear: 'collier chien, collier chat, laisse chien, harnais, dog collar',
     binoculars: 'jumelles',
+    instrument: 'instrument, instrument musique',
+    'instrument/violin': 'violon, violin',
+    'instrument/guitar': 'guitare, ukulele, guitar',
+    'instrument/wind': 'flute, clarinette, trompette, saxophone, harmonica',
+    wheel: 'roue secours, pneu, jante',
+    hubcap: 'enjoliveur, hubcap',
+    plate:
+      'plaque immatriculation, plaque voiture, immatriculation, number plate',
+    cooler: 'glaciere, sac isotherme',
+    blanket: 'couverture, plaid, blanket',
     racket: 'raquette',
-    boules: 'boule petanque',
+    boules: 'boule petanque, triplette, obut, cochonnet',
   }),
 ];

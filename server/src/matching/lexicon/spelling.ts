@@ -1,3 +1,4 @@
+import {soundOf} from '@village/contract/text/sound';
 import {distance} from 'fastest-levenshtein';
 
 const SHORTEST_BY_SOUND = 4;
@@ -13,17 +14,6 @@ function baseForms(word: string): string[] {
     singular.replace(/(?<=...)e$/, ''),
     singular.replace(/(?<=..)([nlst])\1e$/, '$1'),
   ];
-}
-
-/** One spelling for what sounds alike in French: "colier", "téléfone". */
-function soundOf(word: string): string {
-  return word
-    .replace(/ph/g, 'f')
-    .replace(/e?au/g, 'o')
-    .replace(/y/g, 'i')
-    .replace(/qu|ck/g, 'k')
-    .replace(/(?<=...)(er|ez)$/, 'e')
-    .replace(/(\p{L})\1/gu, '$1');
 }
 
 /** What the forms of a word outside the lexicon have in common. */

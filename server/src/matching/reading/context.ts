@@ -67,11 +67,27 @@ const RULES: Partial<Record<Cue, (following: Term[]) => void>> = {
   },
 };
 
+/** "Perdu à vélo", "tombé de ma poussette", "un compteur de vélo": not what was lost. */
+function isRidden({text, after}: Term, before: Term[]): boolean {
+  if (!/^(velo|vtt|trottinette|scooter|poussette)$/.test(text)) {
+    return false;
+  }
+  const previous = before.findLast(({cue}) => cue !== 'possessive');
+  return (
+    /^(a|en)$/.test(after) ||
+    previous?.text === 'tombe' ||
+    (after === 'de' && previous?.known === false)
+  );
+}
+
 /** Gives their role to the terms that a cue governs. A finder's "mon chien" is not the find. */
 export function applyContext(clause: Clause, byFinder: boolean): void {
   for (const [at, term] of clause.entries()) {
     if (term.nameLike && term.capitalised) {
       term.role ??= 'name';
+    }
+    if (isRidden(term, clause.slice(0, at))) {
+      term.role ??= 'ignored';
     }
     const next = clause[at + 1];
     if (term.bearsName && next?.capitalised && !next.known) {

@@ -8,6 +8,8 @@ export interface Term extends Meaning {
   text: string;
   known: boolean;
   capitalised: boolean;
+  /** The word before it, which may be a dropped article. */
+  after: string;
   /** Set by the context, when the term does not describe the subject as it stands. */
   role?: 'negated' | 'ignored' | 'place' | 'name' | 'aside';
 }
@@ -24,8 +26,15 @@ function wordsIn(clause: string, lexicon: Lexicon) {
         capitalised: /^\p{Lu}\p{Ll}/u.test(typed),
       })),
     )
-    .filter(({word}) => !ARTICLES.has(word))
-    .map(({word, capitalised}) => ({text: lexicon.spell(word), capitalised}));
+    .flatMap(({word, capitalised}, at, all) =>
+      ARTICLES.has(word)
+        ? []
+        : {
+            text: lexicon.spell(word),
+            capitalised,
+            after: all[at - 1]?.word ?? '',
+          },
+    );
 }
 
 function termsIn(clause: string, lexicon: Lexicon): Clause {

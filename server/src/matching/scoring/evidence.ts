@@ -14,3 +14,6 @@ export const shared = <T>(ours: readonly T[], theirs: readonly T[]) =>
 export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number) {
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
+
+export const totalOf = (evidence: Evidence[]) =>
+  sumOf(evidence, ({points}) => points);

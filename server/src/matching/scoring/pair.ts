@@ -1,6 +1,7 @@
-import type {MatchProfile} from '../profile';
+import {familyOf} from '../lexicon/meaning';
+import type {Looks, MatchProfile} from '../profile';
 import {compareAccessories, compareColours} from './colours';
-import {shared, type Evidence} from './evidence';
+import {shared, totalOf, type Evidence} from './evidence';
 import {compareTraits} from './traits';
 import {
   compareDetails,
@@ -19,12 +20,39 @@ export interface Pair {
 /** An owner may notice a loss a few days late. */
 const MOST_DAYS_BEFORE = 3;
 
+/** An object named in passing needs more than its type and date to match. */
+const AS_COMPANION: Evidence = {points: -1.5};
+
+const holdsOneLike = ({companions}: MatchProfile, {subject}: Looks) =>
+  companions?.some(it => it.subject === subject) ?? false;
+
+const haveSameSubject = (one: Looks, other: Looks) =>
+  !one.subject || !other.subject || one.subject === other.subject;
+
 export const mayBeSameSubject = (one: MatchProfile, other: MatchProfile) =>
   one.category === other.category &&
-  (!one.subject || !other.subject || one.subject === other.subject);
+  (haveSameSubject(one, other) ||
+    holdsOneLike(one, other) ||
+    holdsOneLike(other, one));
 
 export const isFoundTooEarly = ({daysAfter}: Pair) =>
   daysAfter < -MOST_DAYS_BEFORE;
+
+const areNamedAlike = (one: MatchProfile, other: MatchProfile) =>
+  shared(one.headline, other.words).length > 0 ||
+  shared(other.headline, one.words).length > 0;
+
+/** Whether they could be taken for each other, unlike a cap and a glove. */
+export function areOfOneSort(one: MatchProfile, other: MatchProfile): boolean {
+  if (one.subject !== other.subject) {
+    return false;
+  }
+  const [ours, theirs] = [one.traits.variety?.[0], other.traits.variety?.[0]];
+  if (ours && theirs) {
+    return familyOf(ours) === familyOf(theirs);
+  }
+  return one.subject !== null || areNamedAlike(one, other);
+}
 
 function compareSubjects({lost, found}: Pair): Evidence {
   const code = lost.category === 'animal' ? 'species' : 'type';
@@ -33,10 +61,7 @@ function compareSubjects({lost, found}: Pair): Evidence {
       code === 'species' && lost.subject !== 'cat' && lost.subject !== 'dog';
     return {points: isUnusualAnimal ? 0.7 : 0, reason: {code}};
   }
-  const isNamedAlike =
-    shared(lost.headline, found.words).length > 0 ||
-    shared(found.headline, lost.words).length > 0;
-  return {points: isNamedAlike ? 0 : -3};
+  return {points: areNamedAlike(lost, found) ? 0 : -3};
 }
 
 /** What strikes anyone who sees the animal, so that one report alone rarely says it. */
@@ -70,8 +95,7 @@ function compareVillages({distanceKm, lost}: Pair): Evidence {
   return {points: -Math.log1p(distanceKm / roamingKm)};
 }
 
-/** All that speaks for or against a pair. */
-export function weigh(pair: Pair, rarity: Rarity): Evidence[] {
+function weighSubjects(pair: Pair, rarity: Rarity): Evidence[] {
   const {lost, found} = pair;
   return [
     compareColours(lost, found),
@@ -86,4 +110,25 @@ export function weigh(pair: Pair, rarity: Rarity): Evidence[] {
     compareSubjects(pair),
     compareDays(pair),
   ];
+}
+
+/** A report as if it were about each of its companions of that subject. */
+const retold = (profile: MatchProfile, {subject}: Looks) =>
+  (profile.companions ?? [])
+    .filter(it => it.subject === subject)
+    .map(looks => ({...profile, ...looks}));
+
+/** All that speaks for or against a pair, on the reading that suits it best. */
+export function weigh(pair: Pair, rarity: Rarity): Evidence[] {
+  const {lost, found} = pair;
+  const readings = [
+    ...retold(lost, found).map(it => ({...pair, lost: it})),
+    ...retold(found, lost).map(it => ({...pair, found: it})),
+  ].map(reading => [...weighSubjects(reading, rarity), AS_COMPANION]);
+  if (haveSameSubject(lost, found)) {
+    readings.unshift(weighSubjects(pair, rarity));
+  }
+  return readings.reduce((best, it) =>
+    totalOf(it) > totalOf(best) ? it : best,
+  );
 }
