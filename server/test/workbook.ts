@@ -23,7 +23,8 @@ function rowsXml(rows) {
 }
 
 /** An XLSX file from each sheet's rows, or from the XML of its rows. */
-export function workbook(sheets) {
+export function workbook(sheets, merges = []) {
+  const merged = merges.map(ref => `<mergeCell ref="${ref}"/>`).join('');
   const each = xmlOf => Object.keys(sheets).map(xmlOf).join('');
   const files = {
     'xl/workbook.xml': `<workbook xmlns="${SHEETS}" xmlns:r="${RELATIONS}"><sheets>${each(
@@ -37,7 +38,7 @@ export function workbook(sheets) {
   Object.values(sheets).forEach((rows, n) => {
     const xml = typeof rows === 'string' ? rows : rowsXml(rows);
     files[`xl/worksheets/sheet${n + 1}.xml`] =
-      `<worksheet xmlns="${SHEETS}"><sheetData>${xml}</sheetData></worksheet>`;
+      `<worksheet xmlns="${SHEETS}"><sheetData>${xml}</sheetData><mergeCells>${merged}</mergeCells></worksheet>`;
   });
   const parts = Object.entries(files).map(([name, xml]) => [
     name,

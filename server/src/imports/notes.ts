@@ -58,6 +58,10 @@ export const SKIPS = {
     fr: 'C’est un total ou une note, pas une fiche.',
     en: 'This is a total or a note, not an entry.',
   },
+  heading: {
+    fr: 'C’est le titre d’une rubrique, pas une fiche.',
+    en: 'This is the heading of a section, not an entry.',
+  },
   closed: {
     fr: 'Le fichier la dit dissoute ou fermée.',
     en: 'The file lists it as dissolved or closed.',

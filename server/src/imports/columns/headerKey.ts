@@ -1,7 +1,8 @@
 import {wordsOf} from '@village/contract/text/fold';
 
 const FILLERS = new Set(
-  'de du d l la le les des of the votre et ou and or'.split(' '),
+  `de du d l la le les des of the votre vos et ou and or
+  quel quelle quels quelles est sont indiquez precisez`.split(/\s+/),
 );
 
 /**

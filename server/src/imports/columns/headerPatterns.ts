@@ -19,8 +19,8 @@ const weekday = (names: string) => [
 
 const LIST: HeaderPatterns = {
   name: [
-    'enseignes?|nomenseigne|nomcommercial|denominationusuelle|tradingname',
-    `(?:nom|titre|intitule|denomination|name|title)s?(?:${SUBJECT})+|${SUBJECT}name|raisonsociale|denomination(?:sociale)?|nomraisonsociale|raisonsocialenom`,
+    'enseignes?|nomenseigne|nomcommercial|denomination(?:usuelle|commerciale)|enseignecommerciale|tradingname',
+    `(?:nom|titre|intitule|denomination|name|title)s?(?:${SUBJECT})+|${SUBJECT}name|raisonsociale|denomination(?:sociale)?|nomraisonsociale|raisonsocialenom|(?:raisonsociale|denomination)enseigne|enseigneraisonsociale`,
     'noms?|names?|nomcomplet|nomprenom|prenomnom|nomofficiel|nomusuel|titre|title|intitule|designation|libelle',
     `(?!lieus?$)${SUBJECT}|namefr|officialname`,
   ],
@@ -36,6 +36,7 @@ const LIST: HeaderPatterns = {
   trade: ['metiers?|trade'],
   description: [
     `(?:description|descriptif|presentation|objet(?:social)?|but|resume|about|summary|purpose)(?:activites?)?${OF}(?:fr|courte|longue)?`,
+    '(?:decrivez|presentez).*',
   ],
   streetNumber: [
     `${NUMBER}(?:voie|rue|voirie)|(?:addr|contact)?housenumber|streetnumber`,

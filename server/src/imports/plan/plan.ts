@@ -31,7 +31,9 @@ async function sift(table: Table, candidates: Candidate[]) {
     const row = keyed(candidate);
     const key = `${row.closed}${mainKey(row)}`;
     const first = firsts.get(key);
-    if (!row.name || isFooter(row)) {
+    if (row.isHeading) {
+      skipped.push(skip(row, SKIPS.heading));
+    } else if (!row.name || isFooter(row)) {
       skipped.push(skip(row, row.name ? SKIPS.footer : SKIPS.noName));
     } else if (first) {
       const {row: line, sheet} = locate(table, first.index);

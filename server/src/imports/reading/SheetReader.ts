@@ -1,12 +1,13 @@
 import {MAX_IMPORT_COLUMNS} from '@village/contract/imports/imports';
 import {fold} from '@village/contract/text/fold';
 
+import {recogniseByContent} from '../columns/byContent';
 import {recogniseHeaders} from '../columns/recognise';
 import {kindNamedIn} from '../rows/kind';
 import {cleanCell, filledCount} from './cells';
 import {isInCommune} from './commune';
 import {FAULTS, FileFault} from './faults';
-import {findHeader, HEADER_SEARCH_ROWS} from './header';
+import {HEADER_SEARCH_ROWS, readHeader} from './header';
 import type {TableBuilder} from './TableBuilder';
 
 interface Line {
@@ -52,15 +53,19 @@ export class SheetReader {
       return;
     }
     const cleaned = rows.map(({raw}) => raw.map(cleanCell));
-    const index = findHeader(cleaned)?.index ?? -1;
     const width = Math.max(...cleaned.map(widthOf));
-    const titles = cleaned.slice(0, Math.max(index, 0)).flat();
-    this.start(cleaned[index] ?? Array(width).fill(''), titles.join(' '));
-    rows.slice(index + 1).forEach(row => this.accept?.(row));
+    const {headers, first, last} = readHeader(cleaned) ?? {
+      headers: Array<string>(width).fill(''),
+      first: 0,
+      last: -1,
+    };
+    const title = cleaned.slice(0, first).flat().join(' ');
+    this.start(headers, title, cleaned.slice(last + 1));
+    rows.slice(last + 1).forEach(row => this.accept?.(row));
   }
 
   /** For a format whose headers are known. */
-  start(headers: string[], title = ''): void {
+  start(headers: string[], title = '', sample: string[][] = []): void {
     if (widthOf(headers) > MAX_IMPORT_COLUMNS) {
       throw new FileFault(FAULTS.tooManyColumns);
     }
@@ -79,7 +84,8 @@ export class SheetReader {
         kindNamedIn(this.name) ??
         kindNamedIn(title),
       columns: headers.slice(0, MAX_IMPORT_COLUMNS).map((header, index) => {
-        const found = columns[index];
+        const cells = sample.map(row => row[index] ?? '');
+        const found = recogniseByContent(header, cells) ?? columns[index];
         return found?.field === 'insee'
           ? null
           : {

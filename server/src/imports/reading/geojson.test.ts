@@ -104,3 +104,22 @@ test('a town’s own GeoJSON is not credited to OpenStreetMap, and Lambert metre
   });
   expect(step.warnings[0].en).toContain('not a GPS position');
 });
+
+test('a raw Overpass answer places its buildings and leaves out closed shops', async () => {
+  const elements = [
+    {type: 'way', id: 1, nodes: [3, 4], tags: {name: 'Léa', shop: 'bakery'}},
+    {type: 'node', id: 2, tags: {name: 'Paul', 'disused:shop': 'butcher'}},
+    {type: 'node', id: 3, lat: 47.5, lon: 0.5},
+    {type: 'node', id: 4, lat: 48, lon: 1},
+  ];
+  expect(
+    await entriesIn(Buffer.from(JSON.stringify({elements}))),
+  ).toMatchObject([{name: 'Léa', lat: 47.75, lng: 0.75}]);
+});
+
+test('GeoJSON that is not UTF-8 is refused rather than misread', async () => {
+  const file = collection({type: 'Feature', properties: {name: 'Léa'}});
+  await expect(entriesIn(Buffer.from(file, 'latin1'))).rejects.toThrow(
+    /utf-8/i,
+  );
+});

@@ -1,6 +1,6 @@
 import {recogniseHeaders} from '../columns/recognise';
 import {FAULTS, FileFault} from './faults';
-import {centreOf, isRecord} from './geometry';
+import {centreOf, isRecord, withOutlines} from './geometry';
 import {SheetReader} from './SheetReader';
 import type {TableBuilder} from './TableBuilder';
 
@@ -10,9 +10,9 @@ const MOST_TAGS = 3000;
 
 type Tags = Record<string, unknown>;
 
-function parse(text: string): unknown {
+function parse(bytes: Buffer): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(new TextDecoder('utf-8', {fatal: true}).decode(bytes));
   } catch (error) {
     const cause = (error as Error).message.replace(/\s+/g, ' ').slice(0, 100);
     throw new FileFault(FAULTS.badJson(cause));
@@ -36,6 +36,17 @@ function osmIdOf({type, id}: Tags): string | undefined {
     .find(text => /^(?:node|way|relation)\/\d+$/.test(text));
 }
 
+const TRADE_TAGS = ['shop', 'amenity', 'craft', 'office', 'tourism'];
+
+/** OpenStreetMap keeps a shop that has closed, as `disused:shop` or `shop=vacant`. */
+function hasShutDown(tags: Tags): boolean {
+  return (
+    tags.shop === 'vacant' ||
+    (TRADE_TAGS.some(tag => tags[`disused:${tag}`] ?? tags[`was:${tag}`]) &&
+      !TRADE_TAGS.some(tag => tags[tag]))
+  );
+}
+
 function tagsOf(feature: unknown): Tags {
   if (!isRecord(feature)) {
     return {};
@@ -52,6 +63,7 @@ function tagsOf(feature: unknown): Tags {
   const tags = isRecord(properties.tags) ? properties.tags : properties;
   return {
     kind: tags.club || tags.association ? 'association' : undefined,
+    status: hasShutDown(tags) ? 'closed' : undefined,
     osm_id: osmIdOf(feature) ?? osmIdOf(properties),
     'geo:lat': centre.lat,
     'geo:lon': centre.lng,
@@ -84,8 +96,8 @@ function headersOf(features: unknown[]): string[] {
   return tags.filter(tag => !dropped.has(tag));
 }
 
-export function readGeoJson(text: string, table: TableBuilder): void {
-  const features = featuresOf(parse(text));
+export function readGeoJson(bytes: Buffer, table: TableBuilder): void {
+  const features = withOutlines(featuresOf(parse(bytes)));
   const headers = headersOf(features);
   const sheet = new SheetReader(table, '');
   sheet.start(headers);

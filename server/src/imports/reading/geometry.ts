@@ -33,3 +33,24 @@ export function centreOf(geometry: unknown): Position | null {
   const lng = (box.west + box.east) / 2;
   return Number.isFinite(lat + lng) ? {lat, lng} : null;
 }
+
+/** Gives a GeoJSON shape to Overpass's buildings, whose corners are points or node ids. */
+export function withOutlines(elements: unknown[]): unknown[] {
+  const nodes = new Map(
+    elements
+      .filter(isRecord)
+      .filter(({type}) => type === 'node')
+      .map(node => [node.id, node]),
+  );
+  return elements.map(element => {
+    if (!isRecord(element) || element.type !== 'way') {
+      return element;
+    }
+    const corners = element.geometry ?? element.nodes;
+    const coordinates = (Array.isArray(corners) ? corners : [])
+      .map(corner => nodes.get(corner) ?? corner)
+      .filter(isRecord)
+      .map(({lat, lon}) => [lon, lat]);
+    return {...element, geometry: {coordinates}};
+  });
+}

@@ -31,3 +31,48 @@ export function findHeader(
   }
   return best;
 }
+
+const isKnown = (header: string) => scoreOf([header]) > 0;
+
+/**
+ * The one header that two rows make, as with "Lundi" over "Matin" and
+ * "Après-midi". Null when the lower row is not wholly made of such subtitles.
+ */
+function stacked(upper: string[] = [], lower: string[] = []): string[] | null {
+  const headers: string[] = [];
+  let group = '';
+  let fillsGap = false;
+  for (let at = 0; at < Math.max(upper.length, lower.length); at++) {
+    const [top = '', below = ''] = [upper[at], lower[at]];
+    group = top || group;
+    const header =
+      !below || below === top
+        ? top
+        : [`${group} ${below}`, below].find(isKnown);
+    if (header === undefined) {
+      return null;
+    }
+    fillsGap ||= !top && !!below;
+    headers.push(header);
+  }
+  return fillsGap ? headers : null;
+}
+
+/** The header's cells, and the first and last of the rows that it takes. */
+export function readHeader(
+  rows: string[][],
+): {headers: string[]; first: number; last: number} | null {
+  const index = findHeader(rows)?.index;
+  if (index === undefined) {
+    return null;
+  }
+  const alone = rows[index] ?? [];
+  for (const first of [index, index - 1]) {
+    const headers = stacked(rows[first], rows[first + 1]);
+    const isTitle = filledCount(rows[first] ?? []) < 2;
+    if (headers && !isTitle && scoreOf(headers) >= scoreOf(alone)) {
+      return {headers, first, last: first + 1};
+    }
+  }
+  return {headers: alone, first: index, last: index};
+}

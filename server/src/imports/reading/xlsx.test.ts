@@ -55,3 +55,18 @@ test('a cut workbook and another kind of archive are told apart', async () => {
   const openDocument = Buffer.from(zipSync({'content.xml': strToU8('<a/>')}));
   await expect(tableOf(openDocument)).rejects.toThrow('Save as');
 });
+
+test('a merged category holds for each of its rows, and a merged name is one entry', async () => {
+  const rows = [
+    ['Catégorie', 'Nom', 'Adresse'],
+    ['Plombier', 'Ets Roux', '1 rue Haute'],
+    ['', 'Ets Blanc', '2 rue Haute'],
+    ['', '', 'Bâtiment B'],
+  ];
+  expect(
+    await entriesIn(workbook({Liste: rows}, ['A2:A4', 'B3:B4'])),
+  ).toMatchObject([
+    {name: 'Ets Roux', category: 'plumber'},
+    {name: 'Ets Blanc', category: 'plumber'},
+  ]);
+});

@@ -1,8 +1,10 @@
 import {Unzip, UnzipInflate} from 'fflate';
 import readWorkbook, {type Sheet} from 'read-excel-file/node';
 
+import {recogniseHeaders} from '../columns/recognise';
 import {FAULTS, FileFault} from './faults';
-import {findHeader, HEADER_SEARCH_ROWS} from './header';
+import {HEADER_SEARCH_ROWS, readHeader} from './header';
+import {readMerges, type Merge} from './merges';
 import {SheetReader} from './SheetReader';
 import type {TableBuilder} from './TableBuilder';
 
@@ -39,10 +41,14 @@ function checkArchive(bytes: Buffer): void {
   }
 }
 
-async function openWorkbook(bytes: Buffer): Promise<Sheet[]> {
+async function openWorkbook(
+  bytes: Buffer,
+): Promise<(Sheet & {merges: Merge[]})[]> {
   try {
     checkArchive(bytes);
-    return await readWorkbook(bytes);
+    const merges = readMerges(bytes);
+    const sheets = await readWorkbook(bytes);
+    return sheets.map((sheet, at) => ({...sheet, merges: merges[at] ?? []}));
   } catch (error) {
     throw error instanceof FileFault
       ? error
@@ -59,27 +65,43 @@ function textOf(cell: unknown): string {
   return instant < '1905' ? instant.slice(11, 16) : instant.slice(0, 10);
 }
 
+/** A category merged down several rows holds for each. A merged name is still one entry. */
+function spread(data: Sheet['data'], merges: Merge[], headers: string[]): void {
+  const {columns} = recogniseHeaders(headers);
+  for (const {column, top, bottom} of merges) {
+    const value = data[top]?.[column] ?? null;
+    if (value !== null && columns[column]?.field !== 'name') {
+      for (const cells of data.slice(top + 1, bottom + 1)) {
+        if (cells.some(cell => cell !== null)) {
+          cells[column] = value;
+        }
+      }
+    }
+  }
+}
+
 /** Reads every sheet that has a header, or else the first. */
 export async function readXlsx(
   bytes: Buffer,
   table: TableBuilder,
 ): Promise<void> {
   const sheets = (await openWorkbook(bytes))
-    .map(({sheet, data}) => {
+    .map(({sheet, data, merges}) => {
       const top = data
         .filter(cells => cells.some(cell => cell !== null))
         .slice(0, HEADER_SEARCH_ROWS)
         .map(cells => cells.map(textOf));
-      return {sheet, data, top, header: findHeader(top)};
+      return {sheet, data, merges, top, header: readHeader(top)};
     })
     .filter(({top}) => top.length > 0);
   const hasList = sheets.some(({header}) => header);
 
-  for (const [rank, {sheet, data, header}] of sheets.entries()) {
+  for (const [rank, {sheet, data, merges, header}] of sheets.entries()) {
     if (hasList ? !header : rank > 0) {
       table.passOver(sheet);
       continue;
     }
+    spread(data, merges, header?.headers ?? []);
     const reader = new SheetReader(table, sheet);
     data.forEach((cells, index) => reader.add(index + 1, cells.map(textOf)));
     reader.flush();

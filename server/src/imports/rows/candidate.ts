@@ -31,6 +31,8 @@ export type Values = Partial<
 /** One row, read as an entry. */
 export interface Candidate {
   index: number;
+  /** It is the title of a part of the list. */
+  isHeading: boolean;
   /** Empty when the row has none. */
   name: string;
   /** The identifiers that it carries, such as `osm:node/1`, surest first. */

@@ -60,7 +60,7 @@ export function classByRnaObject(
 /** OpenStreetMap's labels are English tags, which are never shown as a trade. */
 export function classByLabels(
   row: RowCells,
-  {name, kind}: Subject,
+  {name, kind, heading}: Subject & {heading: string},
   isOsm: boolean,
 ): Classed {
   const typedTrade = oneLine(row.first('trade'));
@@ -74,7 +74,9 @@ export function classByLabels(
     named ??
     (isExported
       ? undefined
-      : (namedBy(typedTrade, kind) ?? namedBy(name, kind))) ??
+      : (namedBy(typedTrade, kind) ??
+        namedBy(name, kind) ??
+        namedBy(heading, kind))) ??
     OTHER_CATEGORY[kind];
 
   const label = isOsm ? undefined : labels.find(text => /\p{L}{2}/u.test(text));

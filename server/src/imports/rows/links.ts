@@ -5,16 +5,19 @@ import type {RowCells} from './RowCells';
 
 const MOST_SOCIAL_LINKS = 8;
 
+const emailIn = (cell: string) =>
+  cell
+    .split(/[\s;,/<>():]+/)
+    .filter(word => word.includes('@'))
+    .map(word => accepted('email', word))
+    .find(Boolean);
+
 export function readEmail(row: RowCells): string | undefined {
-  const emails = row.all('email').map(
-    cell =>
-      cell
-        .split(/[\s;,/<>():]+/)
-        .filter(word => word.includes('@'))
-        .map(word => accepted('email', word))
-        .find(Boolean) ?? row.warn(WARNINGS.email(cell)),
-  );
-  return emails.find(Boolean);
+  const emails = row
+    .all('email')
+    .map(cell => emailIn(cell) ?? row.warn(WARNINGS.email(cell)));
+  // A "Contact" column often holds a number and an address together.
+  return [...emails, ...row.all('phone').map(emailIn)].find(Boolean);
 }
 
 /** A page's bare name, such as "chez.paul", would pass for a web address. */

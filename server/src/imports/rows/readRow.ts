@@ -22,6 +22,8 @@ export interface RowSetting {
   village: Position;
   chosenKind: EntryKind | undefined;
   sheetKind: EntryKind | null;
+  /** Of the part of the list that the row is in, or empty. */
+  heading: string;
 }
 
 const CLOSED_WORDS =
@@ -70,8 +72,8 @@ function isVisible(row: RowCells): boolean | undefined {
 
 export function readRow(
   row: RowCells,
-  {layout, village, chosenKind, sheetKind}: RowSetting,
-): Omit<Candidate, 'index'> {
+  {layout, village, chosenKind, sheetKind, heading}: RowSetting,
+): Omit<Candidate, 'index' | 'isHeading'> {
   const tidy = layout === 'list' ? (text: string) => text : readableTitle;
   const rna = rnaOf(row, layout);
   const statedKind =
@@ -90,7 +92,7 @@ export function readRow(
   const {category, trade, isStated} =
     layout === 'rna'
       ? classByRnaObject(row, {name, kind})
-      : classByLabels(row, {name, kind}, credit === 'osm');
+      : classByLabels(row, {name, kind, heading}, credit === 'osm');
 
   const {phone, landline} = readPhones(row);
   const values: Values = {

@@ -4,17 +4,15 @@ import type {Position} from '@village/contract/villages/distance';
 import {invalid} from '../../http/refusals';
 import {WARNINGS} from '../notes';
 import {mapPaced} from '../pace';
-import {filledCount} from '../reading/cells';
 import type {Table} from '../table';
 import type {Candidate} from './candidate';
-import {isListOfClubs} from './kind';
+import {readHeadings, standsAlone} from './headings';
+import {isListOfClubs, kindNamedIn} from './kind';
 import {readRow} from './readRow';
 import {columnsByField, RowCells} from './RowCells';
 
 const HEADERS_SHOWN = 12;
 const ROWS_SAMPLED = 300;
-/** In a narrower list, a name alone is nothing unusual. */
-const WIDE_LIST = 3;
 
 function noNameColumn({columns}: Table) {
   const headers = columns
@@ -43,21 +41,26 @@ export async function readRows(
       .map(({cells}) => new RowCells(columns, cells));
     return sheet.kind ?? (isListOfClubs(sample) ? 'association' : null);
   });
-  return mapPaced(table.rows, ({sheet, cells, overflows}, index) => {
+  const headings = readHeadings(table.rows);
+  return mapPaced(table.rows, (line, index) => {
+    const {sheet, cells, overflows} = line;
+    const {heading = '', isHeading = false} = headings[index] ?? {};
     const row = new RowCells(columns, cells);
     if (overflows) {
       row.warn(WARNINGS.overflows);
     }
-    if (cells.length >= WIDE_LIST && filledCount(cells) === 1) {
+    if (standsAlone(line)) {
       row.warn(WARNINGS.nameOnly);
     }
     return {
       index,
+      isHeading,
       ...readRow(row, {
         layout: table.layout,
         village,
+        heading,
         chosenKind: kind,
-        sheetKind: sheetKinds[sheet] ?? null,
+        sheetKind: kindNamedIn(heading) ?? sheetKinds[sheet] ?? null,
       }),
     };
   });
