@@ -94,6 +94,9 @@ function daysLeftUnsaid(statement: Statement, all: Statement[]): Selector[] {
     return isOpening(statement) ? previous.days : EVERY_DAY;
   }
   if (isBareAppointment(statement) || !isOpening(statement)) {
+    // A lunch break that trails the last of several days may be theirs alone.
+    const trails = isLast && earlier.length > 1 && statement.link !== 'stop';
+    ensure(!(trails && statement.spans));
     return isLast && !statement.part ? EVERY_DAY : previous.days;
   }
   ensure(statement.part || statement.state !== previous.state);

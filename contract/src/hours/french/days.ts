@@ -22,13 +22,15 @@ const RANGE = sticky(
 );
 // A dash before "mardi au samedi" parts two items instead of joining them.
 const DASHED = sticky(`${WEEKDAY}(?: ?- ?${WEEKDAY}(?! ?au? [a-z]))*`);
+// Other initials are left alone: M is Tuesday or Wednesday.
+const INITIALS = /l ?(?:-|au) ?([vsd])(?![a-z'])/y;
 const NTH = sticky(
   `(${ORDINAL}(?: ?(?:,|et) (?:les? )?${ORDINAL})*) (${WEEKDAY})(?: matins?)? (?:du|de chaque) mois`,
 );
 
 const GROUPS: [RegExp, Selector][] = [
   [
-    /tous les jours(?! feries| ouvr)(?: de la semaine)?|tlj(?![a-z])|7 ?(?:jours?|j)? ?(?:\/|sur) ?7(?: ?(?:jours?|j)(?![a-z]))?|chaque jour|autres jours/y,
+    /t(?:ou)?s les j(?:ou)?rs(?! feries| ouvr)(?: de la semaine)?|tlj(?![a-z])|7 ?(?:jours?|j)? ?(?:\/|sur) ?7(?: ?(?:jours?|j)(?![a-z]))?|chaque jour|autres jours/y,
     {weekdays: WEEKDAYS},
   ],
   [/(?:en )?semaine(?![a-z])|jours ouvres/y, {weekdays: [0, 1, 2, 3, 4]}],
@@ -54,6 +56,13 @@ export function readDays(scanner: Scanner): Selector | undefined {
         word => ORDINAL_STEMS[word.slice(0, 3)] ?? parseInt(word, 10),
       ),
     };
+  }
+  const initials = scanner.take(INITIALS);
+  if (initials) {
+    return between(
+      'lu',
+      STEMS.find(stem => stem[0] === initials[1]),
+    );
   }
   const range = scanner.take(RANGE);
   if (range) {

@@ -26,10 +26,12 @@ const KEYWORDS: [RegExp, Meaning][] = [
   [word(`(?:avec (?:ou|et) )?sans (?:${BOOKING})`), {kind: 'walkIn'}],
   [word(`sur (?:${BOOKING}|reservation)`), {kind: 'appointment'}],
   [
-    word('(?:jours? de )?(?:fermee?s?|fermetures?|repos|conges?)'),
+    word(
+      '(?:jours? de )?(?:fermee?s?|fermetures?|repos|conges?)|pause(?: dejeuner| meridienne)?',
+    ),
     {kind: 'closed'},
   ],
-  [word("sauf|hors|hormis|excepte|a l'exception"), {kind: 'except'}],
+  [word("sauf|sf|hors|hormis|excepte|a l'exception"), {kind: 'except'}],
   [
     word(
       '(?:y compris|meme) (?:les )?jours feries|jours feries (?:inclus|compris)',
@@ -58,8 +60,14 @@ const FILLER = sticky(
     'nous sommes|nous vous accueillons|vous accueille|est|sont',
     'nos|notre|votre|horaires?|heures|hebdomadaires?|annuel(?:le)?s?',
     'mairie|secretariat|accueil|magasin|boutique|cabinet|consultations?|permanences?',
+    'du public',
     'les?|la|du|des?|en',
   ].join('|')})(?![a-z])`,
+);
+
+/** Passes only as a title: further on, it starts the hours of another place. */
+const PLACE = word(
+  'vente (?:directe )?a la ferme|vente directe|marche|boulangerie|pharmacie|bibliotheque|mediatheque|dechett?erie|agence|bureau|salon|garage|restaurant|atelier',
 );
 
 /** "Été" names no dates, so it only passes as the title of some. */
@@ -99,7 +107,10 @@ function scan(text: string): Phrase[] {
     if (meaning) {
       phrases.push({...meaning, link});
       link = 'none';
-    } else if (!scanner.take(FILLER)) {
+    } else if (
+      !scanner.take(FILLER) &&
+      !(phrases.length === 0 && scanner.take(PLACE))
+    ) {
       const found = SEPARATORS.find(([pattern]) => scanner.take(pattern));
       ensure(found);
       link = LINKS.indexOf(found[1]) > LINKS.indexOf(link) ? found[1] : link;

@@ -13,6 +13,11 @@ const BOOKED = '"sur rendez-vous"';
 
 const UNDERSTOOD = {
   'days and times': [
+    [
+      'Garage : L-V 9h-18h, pause déjeuner 12h-13h',
+      'Mo-Fr 09:00-18:00; Mo-Su 12:00-13:00 off',
+    ],
+    ['Ts les jours sf lundi 9h-12h', 'Tu-Su 09:00-12:00'],
     ['Mar 9h-12h, Sa 9h-11h', 'Tu 09:00-12:00; Sa 09:00-11:00'],
     ['Samedi 19h-22h, dimanche midi 12h-14h', 'Sa 19:00-22:00; Su 12:00-14:00'],
     [
@@ -211,6 +216,8 @@ describe.each(Object.entries(UNDERSTOOD))('%s', (_, cases) => {
 });
 
 test.each([
+  'Samedi 9h-17h, du lundi au vendredi 9h-18h (fermé de 12h à 14h)',
+  'Magasin du lundi au samedi 9h-19h, atelier du lundi au vendredi 8h-12h',
   '',
   'à venir',
   'Fermé le lundi',
