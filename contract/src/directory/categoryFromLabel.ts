@@ -38,6 +38,30 @@ function namesOf(kind: EntryKind): Map<string, CategoryId> {
 
 const namesByKind: Partial<Record<EntryKind, Map<string, CategoryId>>> = {};
 
+/** Each category that a text names, with the word before its name. */
+function mentionsIn(terms: string[], kind: EntryKind) {
+  const names = (namesByKind[kind] ??= namesOf(kind));
+  const mentions: {id: CategoryId; after?: string}[] = [];
+  for (let start = 0; start < terms.length; start++) {
+    for (let length = LONGEST_NAME_WORDS; length > 0; length--) {
+      const id = names.get(terms.slice(start, start + length).join(' '));
+      if (id) {
+        mentions.push({id, after: terms[start - 1]});
+        start += length - 1;
+        break;
+      }
+    }
+  }
+  return mentions;
+}
+
+/** The trades that a label lists: "Bar tabac" has two, "Peintre en bâtiment" one. */
+export function categoriesInLabel(text: string, kind: EntryKind): CategoryId[] {
+  return mentionsIn(termsOf(text), kind)
+    .filter(({after = ''}) => !/^(?:de?|du|des|en|a|pour)$/.test(after))
+    .map(({id}) => id);
+}
+
 /**
  * The category that an id or a typed label means, or null. In a longer text
  * the first trade named decides ("Boucherie traiteur" is a butcher), and a
@@ -49,15 +73,7 @@ export function categoryFromLabel(
 ): CategoryId | null {
   const names = (namesByKind[kind] ??= namesOf(kind));
   const terms = termsOf(text);
-  const named = terms.flatMap((_, start) => {
-    for (let length = LONGEST_NAME_WORDS; length > 0; length--) {
-      const id = names.get(terms.slice(start, start + length).join(' '));
-      if (id) {
-        return [id];
-      }
-    }
-    return [];
-  });
+  const named = mentionsIn(terms, kind).map(({id}) => id);
   return (
     names.get(terms.join(' ')) ??
     named.find(id => id !== OTHER_CATEGORY[kind]) ??

@@ -129,3 +129,26 @@ describe('the default order', () => {
     expect(found('  ', entries)).toEqual(names);
   });
 });
+
+describe('searching by need', () => {
+  const entries = [
+    shop('Le Balto', 'cafe', {trade: 'Bar tabac'}),
+    shop('Léa Simon', 'therapist', {trade: 'Podologue'}),
+    shop('Clic', 'computer'),
+    shop('Relais', 'garage'),
+    shop('Fil', 'sewing'),
+    shop('Val', 'estate-agent'),
+    shop('Acacias', 'vet'),
+  ];
+
+  it.each([
+    ['cigarettes', ['Le Balto']],
+    ['ongle incarné', ['Léa Simon']],
+    ['panne ordinateur', ['Clic']],
+    ['ourlet pantalon', ['Fil']],
+    ['vétérinère', ['Acacias']],
+    ['maison de retraite', []],
+  ])('answers %s with %j', (query, names) => {
+    expect(found(query, entries)).toEqual(names);
+  });
+});

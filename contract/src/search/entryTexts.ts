@@ -4,9 +4,12 @@ import {
   type CategoryId,
 } from '../directory/categories';
 import {GROUP_LABELS, type GroupId} from '../directory/categoryGroups';
+import {categoriesInLabel} from '../directory/categoryFromLabel';
 import type {Entry} from '../directory/entry';
+import {NARROW_NEEDS} from '../directory/vocabulary/narrowTrades';
 import {VOCABULARY} from '../directory/vocabulary/vocabulary';
 import {TITLE_WEIGHT, type WeightedText} from './postings';
+import {phraseOf, readQuery} from './query';
 import {termsOf} from './terms';
 
 const WEIGHTS = {
@@ -61,6 +64,27 @@ function categoryTexts(id: CategoryId): WeightedText[] {
 
 const CATEGORY_TEXTS = new Map(CATEGORY_IDS.map(id => [id, categoryTexts(id)]));
 
+const needsByTrade = Object.entries(NARROW_NEEDS).map(([trade, needs]) => ({
+  key: ` ${termsOf(trade).join(' ')} `,
+  needs,
+}));
+
+/** A "Bar tabac" also sells cigarettes, and a "Podologue" sees to feet. */
+function tradeTexts({trade, kind, category}: Entry): WeightedText[] {
+  if (!trade || kind !== 'merchant') {
+    return [];
+  }
+  const key = ` ${termsOf(trade).join(' ')} `;
+  const sidelines = categoriesInLabel(trade, kind)
+    .filter(id => id !== category)
+    .flatMap(id => CATEGORY_TEXTS.get(id) ?? [])
+    .map(text => ({...text, weight: Math.min(text.weight, WEIGHTS.need)}));
+  const narrow = needsByTrade
+    .filter(it => key.includes(it.key))
+    .map(({needs}) => ({text: needs, weight: WEIGHTS.need, borrowed: true}));
+  return [...sidelines, ...narrow];
+}
+
 export function entryTexts(entry: Entry): WeightedText[] {
   return [
     {text: entry.name, weight: WEIGHTS.name},
@@ -72,18 +96,26 @@ export function entryTexts(entry: Entry): WeightedText[] {
       weight: WEIGHTS.activity,
     })),
     ...(CATEGORY_TEXTS.get(entry.category) ?? []),
+    ...tradeTexts(entry),
   ];
 }
 
 let lexicon: Set<string> | undefined;
 
-/** The terms of every category, whether or not a village has such an entry. */
+/** The terms and names of every category, whether or not a village has such an entry. */
 export function entryLexicon(): Set<string> {
   lexicon ??= new Set(
     CATEGORY_IDS.flatMap(id => {
       const {fr, en} = CATEGORIES[id].label;
-      return termsOf([fr, en, ...Object.values(VOCABULARY[id])].join(' '));
-    }).filter(term => term.length > 2),
+      const {names, needs, sorts = ''} = VOCABULARY[id];
+      const titles = [fr, en, names, sorts].join(',');
+      return [
+        ...termsOf(`${titles} ${needs}`),
+        ...titles.split(',').map(it => phraseOf(readQuery(it).required)),
+      ];
+    })
+      .concat(termsOf(Object.values(NARROW_NEEDS).join(' ')))
+      .filter(term => term.length > 2),
   );
   return lexicon;
 }

@@ -1,4 +1,5 @@
 import {wordsOf} from '../text/fold';
+import {termOf} from './terms';
 
 const MAX_WORDS = 16;
 
@@ -17,6 +18,12 @@ const VAGUE = listOf(`
   shop store class classes lessons kids children adults
 `);
 
+/** Words that tell what is wrong or wanted, and yield to the thing they are said of. */
+export const CIRCUMSTANCES: ReadonlySet<string> = listOf(`
+  panne malade domicile urgence urgences garde soin soins couper tailler laver nettoyer
+  louer location vendre construire poser carte mode jeu jeux pompe sick
+`);
+
 /** Words that turn a query into a sentence. */
 const SPOKEN = listOf(`
   où qui que qu quoi quel quelle quels quelles comment quand est sont ce c cet
@@ -24,7 +31,7 @@ const SPOKEN = listOf(`
   plus pour par avec dans sous près proche ici maintenant aujourd hui demain
   ouvert ouverte ouverts ouvertes urgent vite svp besoin cherche chercher
   recherche trouver trouve acheter achète vend faire fait aller prendre
-  apprendre pratiquer réparer changer appeler peut peux puis veux voudrais faut
+  apprendre pratiquer réparer changer refaire installer appeler peut peux puis veux voudrais faut
   quelqu numéro horaire horaires matin soir lundi mardi mercredi jeudi vendredi
   samedi dimanche
   where what who how can could i my we is are do does to for in with some any
@@ -57,3 +64,5 @@ export function readQuery(text: string): Query {
     isSentence: words.length > 1 && words.some(word => SPOKEN.has(word)),
   };
 }
+
+export const phraseOf = (words: string[]) => words.map(termOf).join(' ');

@@ -1,5 +1,5 @@
 import {TITLE_WEIGHT, buildPostings, type WeightedText} from './postings';
-import {readQuery, type Query} from './query';
+import {CIRCUMSTANCES, phraseOf, readQuery, type Query} from './query';
 import {termOf} from './terms';
 import {sameWordMatches, wordMatches, type Matches} from './wordMatches';
 
@@ -57,7 +57,8 @@ function bestCovered(scoresByWord: Scores[], atLeast: number): Scores {
 /**
  * Indexes items by their texts. `lexicon` holds the terms of a field's everyday
  * words: they are taken as typed, and they carry a query that nothing matches
- * whole ("du pain frais", "mon chien boite").
+ * whole ("du pain frais", "mon chien boite"). It also holds the phrases that are
+ * never answered in part ("maison de retraite").
  */
 export function createIndex<Item>(
   items: readonly Item[],
@@ -82,14 +83,22 @@ export function createIndex<Item>(
 
   function byKnownWords({required, isSentence}: Query): Scores {
     const known = required.filter(isKnown);
+    const things = known.filter(word => !CIRCUMSTANCES.has(word));
     const telling = (word: string) =>
       [...sameWordMatches(postings, word)].filter(
         ([{source}]) => source.weight >= TELLING_WEIGHT,
       );
-    return bestCovered(
-      known.map(word => scoresOf(new Map(telling(word)))),
-      isSentence ? 1 : known.length,
-    );
+    const asked = things.length > 0 ? things : known;
+    const scoresByWord = asked.map(word => scoresOf(new Map(telling(word))));
+    if (lexicon.has(phraseOf(required))) {
+      return bestCovered(scoresByWord, known.length);
+    }
+    const scores = bestCovered(scoresByWord, 1);
+    // The first word says what is wanted: "ourlet pantalon" is no clothes shop.
+    const [wanted] = scoresByWord;
+    return isSentence
+      ? scores
+      : new Map([...scores].filter(([item]) => wanted?.has(item)));
   }
 
   function search(text: string): Hit<Item>[] {

@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import {soundOf} from '../text/sound';
 import {termOf} from './terms';
 
 // One letter changes a shorter word into too many others.
@@ -42,6 +43,21 @@ function withinOneEdit(typed: string, words: readonly string[]): string[] {
     .map(result => result.item);
 }
 
+const heard = (word: string) =>
+  soundOf(termOf(word).replace(/[ae]i/g, 'e').replace(/th/g, 't'));
+
+/** Spelling by ear takes several edits: "veterinere", "ostheopate". */
+function soundingLike(typed: string, words: readonly string[]): string[] {
+  const start = typed.slice(0, 2);
+  const sound = heard(typed);
+  return words.filter(
+    word =>
+      word.startsWith(start) &&
+      Math.abs(word.length - typed.length) <= 3 &&
+      heard(word) === sound,
+  );
+}
+
 /** Among distinct folded words, those that a mistyped one may stand for. */
 export function correctionsOf(
   word: string,
@@ -67,7 +83,8 @@ export function correctionsOf(
       : [...spellings].flatMap(spelling => withinOneEdit(spelling, words))),
   ];
   const whole = close.filter(other => termOf(other).length <= word.length + 1);
-  return whole.length > 0 || word.length < MIN_UNFINISHED_LENGTH
-    ? whole
+  const found = whole.length > 0 ? whole : soundingLike(word, words);
+  return found.length > 0 || word.length < MIN_UNFINISHED_LENGTH
+    ? found
     : close;
 }

@@ -3,13 +3,13 @@ export const CARE_WORDS = {
     names:
       'médecin généraliste, généraliste, docteur, cabinet médical, maison médicale, maison de santé, médecine générale, gp, physician',
     needs:
-      'dr toubib consultation malade fièvre grippe ordonnance certificat vaccin soigner traitant sick ill fever tête ventre gorge mal',
+      'dr toubib consultation malade fièvre grippe angine otite ordonnance certificat vaccin soigner traitant sick ill fever tête ventre gorge mal',
   },
   pharmacy: {
     names:
       'pharmacien, pharmacienne, parapharmacie, officine, chemist, drugstore',
     needs:
-      'médicament ordonnance doliprane paracétamol aspirine sirop pansement vaccin rhume toux mal tête gorge garde medicine medication prescription',
+      'médicament ordonnance doliprane paracétamol aspirine sirop pansement vaccin rhume crème toux test covid mal tête gorge garde medicine medication prescription',
   },
   dentist: {
     names: 'chirurgien dentiste, cabinet dentaire, dental',
@@ -55,7 +55,7 @@ export const CARE_WORDS = {
   },
   'home-care': {
     names: 'services à la personne, auxiliaire de vie, portage de repas, admr',
-    needs: 'ménage senior âgée dépendance autonomie carer elderly',
+    needs: 'ménage repassage senior âgée dépendance autonomie carer elderly',
     sorts: 'matériel médical',
   },
   'care-home': {
@@ -77,7 +77,7 @@ export const CARE_WORDS = {
     names:
       'beauté, esthétique, esthéticienne, onglerie, prothésiste ongulaire, parfumerie, cosmétiques, beautician',
     needs:
-      'épilation manucure ongle maquillage visage parfum massage nails waxing perfume',
+      'épilation manucure ongle soin maquillage visage parfum massage nails waxing perfume',
   },
   wellbeing: {
     names: 'spa, massage',

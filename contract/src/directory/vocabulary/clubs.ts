@@ -83,8 +83,8 @@ export const CLUBS_WORDS = {
   },
   seniors: {
     names:
-      'seniors, retraités, troisième âge, aînés ruraux, âge d’or, générations mouvement',
-    needs: 'retraite âgée anciens elderly retired',
+      'seniors, retraités, troisième âge, 3e âge, 3ème âge, aînés ruraux, âge d’or, générations mouvement',
+    needs: 'retraite âgée anciens belote elderly retired',
   },
   parents: {
     names:

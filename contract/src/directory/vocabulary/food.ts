@@ -14,7 +14,7 @@ export const FOOD_WORDS = {
   butcher: {
     names: 'boucher, charcutier, boucherie charcuterie, volailler',
     needs:
-      'viande bœuf veau porc agneau poulet volaille steak rôti saucisse saucisson jambon pâté rillettes merguez barbecue meat beef pork chicken sausage ham',
+      'viande bœuf veau porc agneau poulet volaille steak rôti saucisse saucisson jambon boudin andouillette terrine pâté rillettes merguez barbecue meat beef pork chicken sausage ham',
     sorts: 'rôtisserie, triperie',
   },
   fishmonger: {
@@ -35,13 +35,13 @@ export const FOOD_WORDS = {
     names:
       'épicier, épicerie fine, supérette, alimentation, alimentation générale, grocer, convenience, deli',
     needs:
-      'courses provisions nourriture lait œuf beurre farine pâtes conserve boisson fruit légume groceries food milk egg',
+      'courses provisions nourriture lait œuf beurre farine pâtes riz sucre huile conserve boisson supermarché lessive couches papier toilette gaz bouteille fruit légume groceries food milk egg',
     sorts: 'magasin bio, vrac, multiservices',
   },
   supermarket: {
     names: 'hypermarché, grande surface, grande distribution',
     needs:
-      'courses provisions alimentation épicerie nourriture lait œuf beurre farine boisson lessive couches croquettes fruit légume drive groceries food milk egg',
+      'courses provisions alimentation épicerie nourriture lait œuf beurre farine boisson lessive couches papier toilette gaz bouteille riz sucre huile croquettes fruit légume drive groceries food milk egg',
     sorts: 'surgelés',
   },
   wine: {
@@ -55,7 +55,7 @@ export const FOOD_WORDS = {
     names:
       'agriculteur, agricultrice, maraîcher, maraîchage, éleveur, élevage, exploitation agricole, vente directe, circuit court, farm, farmer',
     needs:
-      'légume fruit œuf miel lait fromage volaille panier bio terroir local honey egg vegetable',
+      'légume fruit tomate salade pomme fraise patate œuf miel lait fromage volaille panier bio terroir local honey egg vegetable',
     sorts: 'apiculteur, arboriculteur, cueillette, amap',
   },
   market: {
@@ -64,12 +64,13 @@ export const FOOD_WORDS = {
   },
   caterer: {
     names: 'catering, chef à domicile',
-    needs: 'buffet réception mariage banquet repas plat cocktail wedding',
+    needs:
+      'buffet réception mariage banquet plateau repas plat cocktail wedding',
   },
   restaurant: {
     names: 'restaurateur, restauration, resto, auberge, brasserie, bistrot',
     needs:
-      'manger déjeuner dîner repas menu faim midi crêpe terrasse eat lunch dinner meal food hungry',
+      'manger déjeuner dîner repas menu plat ouvrier faim midi crêpe terrasse eat lunch dinner meal food hungry',
     sorts: 'crêperie, grill, guinguette, bar restaurant',
   },
   takeaway: {
@@ -84,6 +85,6 @@ export const FOOD_WORDS = {
       'pub, salon de thé, buvette, débit de boissons, tea room, coffee shop',
     needs:
       'boire verre bière apéro apéritif thé terrasse bistrot soif drink beer coffee',
-    sorts: 'bar tabac, café tabac, pmu',
+    sorts: 'pmu',
   },
 };

@@ -2,7 +2,7 @@ export const SERVICES_WORDS = {
   bank: {
     names: 'distributeur de billets',
     needs:
-      'argent retrait retirer dab liquide espèces crédit prêt chèque compte cash atm money',
+      'argent retrait retirer dab liquide espèces crédit prêt emprunt immobilier chèque compte cash atm money',
     sorts: 'agence bancaire',
   },
   insurance: {
@@ -28,7 +28,7 @@ export const SERVICES_WORDS = {
   computer: {
     names: 'informaticien, dépannage informatique, agence web',
     needs:
-      'ordinateur ordi pc portable smartphone téléphone tablette imprimante internet wifi écran laptop',
+      'ordinateur ordi pc portable smartphone téléphone tablette imprimante internet wifi écran virus laptop',
   },
   laundry: {
     names: 'blanchisserie, teinturerie, repassage, launderette, laundromat',
@@ -37,7 +37,7 @@ export const SERVICES_WORDS = {
   sewing: {
     names:
       'couturier, couturière, retouches, mercerie, cordonnier, tissus, tailor, cobbler',
-    needs: 'ourlet laine fil bouton semelle talon',
+    needs: 'ourlet fermeture éclair laine fil bouton semelle talon',
   },
   photographer: {
     names: 'photographie, photo, imprimeur, reprographie, graphiste',
@@ -50,13 +50,12 @@ export const SERVICES_WORDS = {
   childcare: {
     names:
       'crèche, micro crèche, assistante maternelle, nounou, garderie, halte garderie, centre de loisirs, périscolaire, nursery, childminder',
-    needs: 'bébé garder babysitter nourrice baby',
+    needs: 'bébé garde garder babysitter nourrice baby',
   },
   lodging: {
     names:
       'hôtel, gîte, chambre d’hôtes, camping, location de vacances, bed and breakfast, campsite, guest house',
-    needs: 'dormir nuit loger séjour vacances sleep room stay',
-    sorts: 'hôtel restaurant',
+    needs: 'dormir nuit loger séjour vacances airbnb bnb sleep room stay',
   },
   cinema: {
     names: 'ciné, théâtre, salle de spectacle, theatre',
@@ -76,7 +75,7 @@ export const SERVICES_WORDS = {
   'town-hall': {
     names: 'secrétariat de mairie, city hall',
     needs:
-      'maire état civil acte naissance mariage urbanisme identité passeport élection électorale recensement cimetière papiers mayor passport',
+      'maire état civil acte naissance mariage urbanisme permis construire cadastre pacs identité passeport élection électorale recensement cimetière papiers mayor passport',
     sorts: 'hôtel de ville',
   },
   'post-office': {
@@ -99,7 +98,7 @@ export const SERVICES_WORDS = {
   recycling: {
     names: 'déchetterie, centre de tri',
     needs:
-      'déchet poubelle ordures encombrants gravats jeter recyclage compost rubbish waste tip dump',
+      'déchet vert ferraille poubelle ordures encombrants gravats jeter recyclage compost rubbish waste tip dump',
   },
   police: {
     names:

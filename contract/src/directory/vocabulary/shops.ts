@@ -3,7 +3,7 @@ export const SHOPS_WORDS = {
     names:
       'buraliste, bureau de tabac, maison de la presse, cigarette électronique, vape, tobacco',
     needs:
-      'journal magazine cigarette clope timbre loto fdj briquet vapoteuse newspaper stamp lottery',
+      'journal magazine cigarette clope timbre fiscal loto gratter fdj briquet vapoteuse newspaper stamp lottery',
   },
   books: {
     names: 'libraire, bouquiniste, bookshop, bookstore',

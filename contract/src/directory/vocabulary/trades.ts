@@ -3,19 +3,19 @@ export const TRADES_WORDS = {
     names:
       'plomberie, chauffage, sanitaire, climatisation, ramoneur, ramonage, plumbing',
     needs:
-      'fuite fuit eau robinet évier lavabo douche wc toilettes canalisation tuyau déboucher chaudière chauffe radiateur cumulus clim cheminée poêle bain leak leaking tap boiler drain bouché',
+      'fuite fuit eau robinet évier lavabo douche wc toilettes canalisation tuyau déboucher chaudière chauffe radiateur cumulus ballon chaleur clim cheminée poêle bain leak leaking tap boiler drain bouché',
   },
   electrician: {
     names: 'électricité, électricité générale, domotique, electrical',
     needs:
-      'courant panne prise disjoncteur électrique éclairage lumière compteur alarme solaire wiring power',
+      'courant panne prise disjoncteur tableau interrupteur électrique éclairage lumière compteur alarme solaire wiring power',
     sorts: 'photovoltaïque',
   },
   builder: {
     names:
       'maçon, btp, construction, rénovation, terrassement, terrassier, travaux publics, carreleur, plaquiste, plâtrier, mason',
     needs:
-      'travaux mur béton dalle carrelage placo isolation façade fissure assainissement chantier',
+      'travaux mur béton dalle carrelage placo isolation façade fissure assainissement fosse septique pelleteuse chantier',
     sorts: 'tailleur de pierre, multiservice bâtiment',
   },
   carpenter: {
@@ -26,7 +26,8 @@ export const TRADES_WORDS = {
   },
   roofer: {
     names: 'couverture, charpente, toiture, zingueur, zinguerie, roofing',
-    needs: 'toit tuile ardoise gouttière infiltration démoussage roof gutter',
+    needs:
+      'toit fuite velux tuile ardoise gouttière infiltration démoussage roof gutter',
   },
   painter: {
     names: 'peintre, peinture, ravalement',
@@ -70,12 +71,12 @@ export const TRADES_WORDS = {
     needs: 'voiture auto véhicule car',
   },
   'driving-school': {
-    names: 'autoécole, école de conduite',
+    names: 'autoécole, école de conduite, permis de conduire',
     needs: 'permis conduire code licence voiture',
   },
   taxi: {
     names: 'vtc, transporteur',
-    needs: 'chauffeur navette trajet bus cab',
+    needs: 'chauffeur navette trajet aéroport gare vsl bus cab',
     sorts: 'déménageur, déménagement, gare, autocar',
   },
   bicycle: {
