@@ -70,6 +70,7 @@ export const ANIMAL_FEATURES: Entry[] = [
     shortTail: `queue coupe, queue courte, sans queue, pas queue, moignon, demi queue,
       short tail, no tail`,
     bentTail: 'queue casse, queue tordu, queue crochet, kinked',
+    curledTail: 'queue enroule, tire bouchon, queue trompette',
     notch: `entaille, encoche, dechire, fendu, abime, echancre, ebreche, oreille coupe,
       oreille casse, notch, torn`,
     lopEars: 'oreille tombant, oreille pendant, lapin belier, lop',

@@ -12,7 +12,7 @@ const FILLERS = `
   avez ont avait avoir fait faire peut pouvez doit va vient venir venu semble air par pour
   depuis vers entre apres avant pendant quand comme tres trop peu plus moins bien assez plutot tout
   tous aussi encore deja toujours jamais souvent environ juste surement probablement sans_doute
-  peut_etre quelqu quelque chose rien autre meme plusieurs seul beaucoup vraiment entierement ici
+  peut_etre quelqu quelque chose rien autre meme plusieurs deux trois quatre cinq seul beaucoup vraiment entierement ici
   perdu vol vole perte perd egare disparu disparition trouve retrouve retrouver ramasse recueilli apercu vu
   voir oublie tombe laissee enfui echappe sauve fugue parti rentre revenu sorti cherche recherche
   erre errant rode traine recupere recuperer depose garde rendre rapporter ramener appartient

@@ -150,7 +150,7 @@ export const OBJECTS: Entry[] = [
     bottle: 'gourde, thermos, bottle',
     pushchair: 'poussette, pushchair',
     rod: 'canne peche',
-    poles: 'baton marche, baton randonnee',
+    poles: 'baton, baton marche, baton randonnee',
     petGear: 'collier chien, collier chat, laisse chien, harnais, dog collar',
     binoculars: 'jumelles',
     instrument: 'instrument, instrument musique',

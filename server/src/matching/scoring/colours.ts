@@ -28,6 +28,10 @@ const anyNear = (ours: Colour[], theirs: Colour[]) =>
 
 /** Names the pattern that a list of colours amounts to. A ginger tabby is first of all ginger. */
 function coatOf({category, subject, colours, patches}: MatchProfile): Colour[] {
+  // Breeders call a grey cat or dog blue.
+  if ((subject === 'cat' || subject === 'dog') && colours.includes('blue')) {
+    return colours.map(colour => (colour === 'blue' ? 'grey' : colour));
+  }
   if (category === 'object' || colours.length + patches.length < 2) {
     return colours;
   }
