@@ -38,7 +38,7 @@ const SEARCHED_GROUPS: GroupId[] = [
   'nature',
 ];
 
-function categoryTexts(id: CategoryId): WeightedText[] {
+export function categoryTexts(id: CategoryId): WeightedText[] {
   const {label, group} = CATEGORIES[id];
   if (group === 'other') {
     return [];

@@ -49,6 +49,7 @@ export const useDirectoryTexts = defineTexts('directory', {
     fr: 'Les villages voisins ne peuvent pas être consultés pour le moment.',
     en: 'The neighbouring villages cannot be reached for now.',
   },
+  townHall: {fr: 'Mairie', en: 'Town hall'},
   searchNearby: {
     fr: 'Chercher dans les villages voisins',
     en: 'Search neighbouring villages',

@@ -1,3 +1,4 @@
+import {asksForTownHall} from '@village/contract/search/asksForTownHall';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
@@ -17,6 +18,9 @@ export const DirectoryList = memo(function Results(props: FilterProps) {
   const directory = useDirectory(filters);
   const openNearby = useOpenNearby(filters, directory.results);
   const hasOpenNearby = openNearby.length > 0;
+  const showsTownHall =
+    asksForTownHall(filters.query) &&
+    !directory.results.some(entry => entry.category === 'town-hall');
 
   return (
     <ReadingList
@@ -32,10 +36,17 @@ export const DirectoryList = memo(function Results(props: FilterProps) {
       )}
       initialNumToRender={8}
       windowSize={7}
-      header={<ResultsHeader {...props} directory={directory} />}
+      header={
+        <ResultsHeader
+          {...props}
+          directory={directory}
+          showsTownHall={showsTownHall}
+        />
+      }
       ListHeaderComponentStyle={styles.header}
       empty={
-        !hasOpenNearby && <DirectoryEmpty {...props} directory={directory} />
+        !hasOpenNearby &&
+        !showsTownHall && <DirectoryEmpty {...props} directory={directory} />
       }
       footer={hasOpenNearby && <OpenNearby entries={openNearby} />}
     />

@@ -100,3 +100,9 @@ test('the favourites include a neighbour’s entry', async () => {
   expect(await screen.findByText('Au Bon Levain')).toBeOnTheScreen();
   expect(screen.getByText('1 result')).toBeOnTheScreen();
 });
+
+test('a search for the town hall finds its page', () => {
+  fireEvent.changeText(screen.getByLabelText('Search the directory'), 'mairie');
+  expect(screen.getByText('Town hall')).toBeOnTheScreen();
+  expect(screen.getByText('1 result')).toBeOnTheScreen();
+});

@@ -9,14 +9,20 @@ import {TextLink} from '../../ui/TextLink';
 import {FilterChips} from './FilterChips';
 import {isNarrowed, onSegment, otherKind, type FilterProps} from './filters';
 import {FinderChips} from './FinderChips';
+import {TownHallResult} from './TownHallResult';
 import type {Directory} from './useDirectory';
 
 interface Props extends FilterProps {
   directory: Directory;
+  showsTownHall?: boolean;
 }
 
 /** The chips, then how many entries they and the search leave. */
-export function ResultsHeader({directory, ...props}: Props) {
+export function ResultsHeader({
+  directory,
+  showsTownHall = false,
+  ...props
+}: Props) {
   const t = useDirectoryTexts();
   const ui = useUiTexts();
   const {filters, onChange} = props;
@@ -56,10 +62,11 @@ export function ResultsHeader({directory, ...props}: Props) {
             style={styles.count}>
             {around.isLoading
               ? ui('loading')
-              : t('results', {count: results.length})}
+              : t('results', {count: results.length + Number(showsTownHall)})}
           </Text>
         )}
       </View>
+      {showsTownHall && <TownHallResult />}
     </View>
   );
 }
