@@ -3,6 +3,7 @@ import type {Locator} from '@playwright/test';
 /** Runs in the page, so it can use nothing from outside its own body. */
 function measure(root: Element): string[] {
   const SLACK = 1.5;
+  const NARROWEST_PICKER = 4;
   /** At 200% a longer word can be wider than a small phone's card. */
   const WHOLE_WORD = /(?<![\p{L}\d@./-])\p{L}{2,12}(?![\p{L}\d@/]|\.\S)/gu;
   const faults = new Set<string>();
@@ -80,6 +81,16 @@ function measure(root: Element): string[] {
       faults.add(
         `control “${control.ariaLabel ?? control.textContent}” ${fault}`,
       );
+    }
+  }
+  // The browser draws a day or a time itself, where it cannot be measured.
+  for (const picker of root.querySelectorAll('[type=date], [type=time]')) {
+    const em = parseFloat(getComputedStyle(picker).fontSize);
+    if (
+      picker.checkVisibility() &&
+      picker.clientWidth < NARROWEST_PICKER * em
+    ) {
+      faults.add(`“${picker.ariaLabel}” is too narrow for its value`);
     }
   }
   return [...faults];

@@ -1,8 +1,9 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useHoursTexts} from '../../../locales/hours';
 import {useHoursEditorTexts} from '../../../locales/hoursEditor';
 import {layout} from '../../../styles/layout';
+import {useTextScale} from '../../../styles/useTextScale';
 import {Chip} from '../../../ui/Chip';
 import {TimeInput} from '../../../ui/fields/TimeInput';
 import {IconButton} from '../../../ui/IconButton';
@@ -16,11 +17,14 @@ interface Props {
   onRemove: () => void;
 }
 
+const NARROWEST_TIME = 100;
+
 export function SlotRow({number, slot, onChange, onRemove}: Props) {
   const t = useHoursEditorTexts();
   const hoursText = useHoursTexts();
+  const flexBasis = NARROWEST_TIME * useTextScale();
   const time = (end: 'from' | 'to') => (
-    <View style={layout.fill}>
+    <View style={[styles.time, {flexBasis}]}>
       <TimeInput
         label={t(end, {number})}
         value={slot[end]}
@@ -30,7 +34,7 @@ export function SlotRow({number, slot, onChange, onRemove}: Props) {
   );
   return (
     <View>
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         {time('from')}
         <Text aria-hidden>–</Text>
         {time('to')}
@@ -62,3 +66,5 @@ export function SlotRow({number, slot, onChange, onRemove}: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({time: {flexGrow: 1}});
