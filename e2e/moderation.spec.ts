@@ -17,7 +17,7 @@ test('the operator hides an ad from its page and restores it from the console', 
   await pickFromMenu(page, 'Hide');
   await choose(page, 'Spam or off topic');
   await press(page, 'Hide');
-  await expect(shown(page, /^Hidden$/)).toBeVisible();
+  await expect(shown(page, /^Hidden: Spam or off topic$/)).toBeVisible();
   await expect(
     shown(await openAs(owner, '/notifications'), /Reason: Spam or off topic/),
   ).toBeVisible();
