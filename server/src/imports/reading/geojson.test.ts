@@ -117,9 +117,16 @@ test('a raw Overpass answer places its buildings and leaves out closed shops', a
   ).toMatchObject([{name: 'Léa', lat: 47.75, lng: 0.75}]);
 });
 
-test('GeoJSON that is not UTF-8 is refused rather than misread', async () => {
-  const file = collection({type: 'Feature', properties: {name: 'Léa'}});
-  await expect(entriesIn(Buffer.from(file, 'latin1'))).rejects.toThrow(
-    /utf-8/i,
-  );
-});
+test.each(['utf8', 'latin1'])(
+  'GeoJSON saved as %s keeps its accents',
+  async encoding => {
+    const name = "Épicerie de la place de l'Église";
+    const file = collection({
+      type: 'Feature',
+      properties: {name, description: 'Les légumes et les fruits de la région'},
+    });
+    expect(await entriesIn(Buffer.from(file, encoding))).toMatchObject([
+      {name},
+    ]);
+  },
+);

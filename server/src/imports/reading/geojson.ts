@@ -10,9 +10,9 @@ const MOST_TAGS = 3000;
 
 type Tags = Record<string, unknown>;
 
-function parse(bytes: Buffer): unknown {
+function parse(text: string): unknown {
   try {
-    return JSON.parse(new TextDecoder('utf-8', {fatal: true}).decode(bytes));
+    return JSON.parse(text);
   } catch (error) {
     const cause = (error as Error).message.replace(/\s+/g, ' ').slice(0, 100);
     throw new FileFault(FAULTS.badJson(cause));
@@ -96,8 +96,8 @@ function headersOf(features: unknown[]): string[] {
   return tags.filter(tag => !dropped.has(tag));
 }
 
-export function readGeoJson(bytes: Buffer, table: TableBuilder): void {
-  const features = withOutlines(featuresOf(parse(bytes)));
+export function readGeoJson(text: string, table: TableBuilder): void {
+  const features = withOutlines(featuresOf(parse(text)));
   const headers = headersOf(features);
   const sheet = new SheetReader(table, '');
   sheet.start(headers);

@@ -10,9 +10,6 @@ import {TableBuilder} from './TableBuilder';
 const OTHER_FORMAT = /^(?:%PDF|<[?!a-z]|\{\\rtf)|\0[^]*\0/i;
 const JSON_START = /^(?:\{|\[\s*[{\]])|"type"\s*:\s*"FeatureCollection"/;
 
-const asciiStart = (bytes: Buffer) =>
-  bytes.toString('latin1', 0, 2000).replace(/[^!-~]/g, '');
-
 function decode(bytes: Buffer): string {
   try {
     return iconv.decode(bytes, chardet.detect(bytes) as string);
@@ -33,14 +30,12 @@ export async function readTable(
     await readXlsx(bytes, table);
     return table.finish();
   }
-  if (JSON_START.test(asciiStart(bytes))) {
-    readGeoJson(bytes, table);
-    return table.finish();
-  }
   const text = decode(bytes);
-  if (OTHER_FORMAT.test(text.slice(0, 2000).trimStart())) {
+  const start = text.slice(0, 2000).trimStart();
+  if (OTHER_FORMAT.test(start)) {
     throw new FileFault(FAULTS.format);
   }
-  readCsv(text, table);
+  const read = JSON_START.test(start) ? readGeoJson : readCsv;
+  read(text, table);
   return table.finish();
 }
