@@ -24,7 +24,8 @@ export function ToastCard({message, tone = 'info', action}: ToastContent) {
         size={22}
         color={tone === 'danger' ? colors.accent : colors.onScrim}
       />
-      <Text tone="inverse" style={styles.message}>
+      {/* A notification is tapped anywhere; the button is for keyboards and screen readers. */}
+      <Text tone="inverse" style={styles.message} onPress={action && act}>
         {message}
       </Text>
       {action && (
