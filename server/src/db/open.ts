@@ -50,6 +50,6 @@ export async function openDatabase({
   return openSqlite(join(dataDir, 'village.db'));
 }
 
-export function isSqlite<Schema>(db: Kysely<Schema>): boolean {
+export function isSqlite(db: Pick<Db, 'getExecutor'>): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
 }
