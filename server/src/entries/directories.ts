@@ -1,8 +1,10 @@
+import type {Page} from '@village/contract/api';
 import type {Entry, EntryQuery} from '@village/contract/directory/entry';
 import {isOpenAt} from '@village/contract/hours/openState';
 import {rankEntries} from '@village/contract/search/entrySearch';
 import {LRUCache} from 'lru-cache';
 
+import {wholePage} from '../db/paging';
 import type {Db} from '../db/tables';
 import type {VillageRecord} from '../villages/lookup';
 import {toEntry} from './rows';
@@ -34,6 +36,10 @@ export class Directories {
     maxSize: MAX_ENTRIES_KEPT,
     sizeCalculation: ({entries}) => entries.length + 1,
   });
+  private readonly pages = new LRUCache<string, Page<Entry>>({
+    maxSize: MAX_ENTRIES_KEPT,
+    sizeCalculation: ({items}) => items.length + 1,
+  });
 
   constructor(private readonly db: Db) {}
 
@@ -53,6 +59,17 @@ export class Directories {
       .flat()
       .sort((a, b) => b.score - a.score)
       .map(({item}) => item);
+  }
+
+  /** Queries with the same results, as most instants of `openAt` have, share one page and its bytes. */
+  pageOf(villages: VillageRecord[], entries: Entry[]): Page<Entry> {
+    const key = [
+      ...villages.map(({slug, revision}) => `${slug} ${revision}`),
+      ...entries.map(entry => entry.id),
+    ].join();
+    const page = this.pages.get(key) ?? wholePage(entries);
+    this.pages.set(key, page);
+    return page;
   }
 
   private entriesOf(village: VillageRecord): Entry[] | Promise<Entry[]> {

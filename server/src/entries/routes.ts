@@ -35,16 +35,17 @@ export function entryRoutes(api: Api, {db}: Context): void {
       query: entryQuerySchema,
     },
     async ({village, villagesIn, query}) => {
-      const matches = await directories.search(
-        await villagesIn(query.scope),
-        query,
-      );
+      const villages = await villagesIn(query.scope);
+      const matches = await directories.search(villages, query);
       const exclusions =
         query.scope === 'nearby'
           ? await excludedIds(db, village.slug).execute()
           : [];
       const excluded = new Set(exclusions.map(({itemId}) => itemId));
-      return wholePage(matches.filter(entry => !excluded.has(entry.id)));
+      return directories.pageOf(
+        villages,
+        matches.filter(entry => !excluded.has(entry.id)),
+      );
     },
   );
 

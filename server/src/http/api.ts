@@ -7,7 +7,7 @@ import type {Context} from '../context';
 import type {VillageRecord} from '../villages/lookup';
 import {unknownVillage} from '../villages/store';
 import {unreadable} from './failures';
-import {validated} from './refusals';
+import {found, validated} from './refusals';
 import {bodyFor, toFile} from './replies';
 import {Freshness, ReplyCache} from './replyCache';
 import type {
@@ -21,7 +21,7 @@ import type {
 } from './route';
 import {createWriteLimit, type WriteLimit} from './writeLimit';
 
-type Handler = (call: object) => Promise<unknown>;
+type Handler = (call: object) => Promise<object | undefined>;
 
 /** Registers routes. Each states who may call it; validation, caching and replies are done here. */
 export class Api {
@@ -93,7 +93,9 @@ export class Api {
       });
 
     const share = (key: string, of: VillageRecord) =>
-      this.cache.get(key, of, async freshness => toFile(await run(freshness)));
+      this.cache.get(key, of, async freshness =>
+        toFile(found(await run(freshness))),
+      );
 
     const isPublic =
       route.sharedBy === 'everyone' ||

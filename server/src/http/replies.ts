@@ -48,11 +48,18 @@ export function fileName(
   };
 }
 
-/** A handler's result as bytes: JSON, unless it is a file already. */
-export function toFile(result: unknown): FileReply {
-  return result instanceof FileReply
-    ? result
-    : new FileReply(JSON_TYPE, Buffer.from(JSON.stringify(result)));
+const written = new WeakMap<object, FileReply>();
+
+/** A handler's result as bytes: JSON, unless it is a file already. The same object is written once. */
+export function toFile(result: object): FileReply {
+  if (result instanceof FileReply) {
+    return result;
+  }
+  const file =
+    written.get(result) ??
+    new FileReply(JSON_TYPE, Buffer.from(JSON.stringify(result)));
+  written.set(result, file);
+  return file;
 }
 
 /**
