@@ -41,6 +41,7 @@ test('a failure is one line that names the cause', async ({
     [['create', 'elsewhere', ...place, '--timezone=Mars/Olympus'], /time zone/],
     [['create', 'elsewhere', '--name=Elsewhere'], /--insee/],
     [['operator', village.slug, 'mairie@example.org'], /password/],
+    [['backup', server.dataDir], /not a regular file/],
     [['link', village.slug, 'nowhere'], /no village "nowhere"/],
   ];
   for (const [args, cause] of failures) {

@@ -14,7 +14,11 @@ async function checkDestination(file: string): Promise<void> {
   if (!existsSync(dirname(file))) {
     throw new Error(`The folder ${dirname(file)} does not exist.`);
   }
-  if (statSync(file, {throwIfNoEntry: false})?.size) {
+  const existing = statSync(file, {throwIfNoEntry: false});
+  if (existing && !existing.isFile()) {
+    throw new Error(`${file} is not a regular file. Choose another name.`);
+  }
+  if (existing?.size) {
     const lines = linesOf(file);
     try {
       readHeaderLine((await lines.next()).value);
