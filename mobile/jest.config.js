@@ -45,6 +45,7 @@ module.exports = {
     '^@village/contract/(.*)$': '<rootDir>/../contract/src/$1',
     '^phone-app-settings$': '<rootDir>/test/settings.json',
   },
+  maxWorkers: '100%',
   clearMocks: true,
   testTimeout: 30_000,
 };
