@@ -13,14 +13,7 @@ const forbid = (...group) => ({
 
 module.exports = [
   {
-    ignores: [
-      'dist',
-      'data',
-      'demo-data',
-      'test-results',
-      'mobile/android',
-      'mobile/ios',
-    ],
+    ignores: ['dist', 'data', 'test-results', 'mobile/android', 'mobile/ios'],
   },
   // The project has no Flow, and that plugin does not run on ESLint 9.
   ...reactNative.filter(config => !config.plugins?.['ft-flow']),
