@@ -5,18 +5,8 @@ import {callApi} from '../services/api/callApi';
 import {keepSession, releaseTokens} from '../services/api/sessionTokens';
 import {leaveAccount} from './account';
 
-type Task = () => Promise<unknown>;
-
-const partingTasks = new Set<Task>();
-
 export function currentUser(): User | null {
   return store.getState().account.user;
-}
-
-/** Runs a task at each sign-out, while calls still carry the user's token. */
-export function beforeSignOut(task: Task): () => void {
-  partingTasks.add(task);
-  return () => partingTasks.delete(task);
 }
 
 /** Signs in with the reply of a quiet call that opens a session. */
@@ -32,9 +22,6 @@ export async function deleteAccount(body: {password: string}): Promise<void> {
 
 /** Works offline too: the device then only forgets its tokens. */
 export async function signOut(): Promise<void> {
-  if (!store.getState().connection.isOffline) {
-    await Promise.allSettled([...partingTasks].map(task => task()));
-  }
   const refreshToken = await releaseTokens();
   leaveAccount();
   if (refreshToken) {

@@ -55,13 +55,6 @@ export function fillPath(
   return search ? `${path}?${search}` : path;
 }
 
-export function apiPath<Name extends RouteName>(
-  route: Name,
-  ...[address]: Last<Address<Name>>
-): string {
-  return fillPath(route, address);
-}
-
 /** For what another app opens, such as a PDF or a calendar file. */
 export function apiUrl<Name extends RouteName>(
   route: Name,
