@@ -1,9 +1,8 @@
 import {useDeferredValue, useState} from 'react';
 
+import {MapToggle} from '../../common/MapToggle';
 import {useDirectoryTexts} from '../../locales/directory';
 import type {TabProps} from '../../navigation/feature';
-import {canShowMap} from '../../services/device/mapSupport';
-import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/Screen';
 import {SearchField} from '../../ui/SearchField';
 import {SegmentTabs} from '../../ui/SegmentTabs';
@@ -26,13 +25,11 @@ export function DirectoryScreen(params: TabProps<'Directory'>) {
     <Screen
       title={t('title')}
       actions={
-        canShowMap && (
-          <IconButton
-            icon={isMap ? 'format-list-bulleted' : 'map-outline'}
-            label={t(isMap ? 'showList' : 'showMap')}
-            onPress={() => setIsMap(!isMap)}
-          />
-        )
+        <MapToggle
+          isMap={isMap}
+          label={t(isMap ? 'showList' : 'showMap')}
+          onChange={setIsMap}
+        />
       }
       header={
         <>

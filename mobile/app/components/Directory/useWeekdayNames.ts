@@ -1,3 +1,4 @@
+import {capitalise} from '../../common/format';
 import {useFormat} from '../../common/useFormat';
 import {useVillage} from '../../common/useVillage';
 
@@ -5,6 +6,6 @@ import {useVillage} from '../../common/useVillage';
 export function useWeekdayNames(): string[] {
   const format = useFormat(useVillage().clock);
   return Array.from({length: 7}, (_, weekday) =>
-    format.weekday(weekday).replace(/^./, first => first.toUpperCase()),
+    capitalise(format.weekday(weekday)),
   );
 }

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 
+import {MapToggle} from '../../common/MapToggle';
 import {useNetworkTexts} from '../../locales/network';
-import {canShowMap} from '../../services/device/mapSupport';
-import {IconButton} from '../../ui/IconButton';
 import {Screen} from '../../ui/Screen';
 import {SearchField} from '../../ui/SearchField';
 import {NetworkList} from './NetworkList';
@@ -19,13 +18,11 @@ export function NetworkScreen() {
     <Screen
       title={t('title')}
       actions={
-        canShowMap && (
-          <IconButton
-            icon={showsMap ? 'format-list-bulleted' : 'map-outline'}
-            label={t(showsMap ? 'list' : 'map')}
-            onPress={() => setShowsMap(!showsMap)}
-          />
-        )
+        <MapToggle
+          isMap={showsMap}
+          label={t(showsMap ? 'list' : 'map')}
+          onChange={setShowsMap}
+        />
       }
       header={
         <SearchField
